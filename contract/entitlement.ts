@@ -1,0 +1,54 @@
+import { addHours } from "date-fns/addHours"
+import { z } from "zod"
+import { deviceIdSchema, familyMemberSchema } from "./family"
+import { periodSchema } from "./receipt"
+import { shareCodeSchema } from "./share-code"
+
+/** Three days, in hours, so that server and phone agree across a clock change. */
+export const GRACE_PERIOD_HOURS = 72
+
+/** The first moment at which a plan that expired at `expiresAt` counts as Free. */
+export function graceEndsAt(expiresAt: Date | string): Date {
+  return addHours(expiresAt, GRACE_PERIOD_HOURS)
+}
+
+export function isPlanInForce(expiresAt: Date | string, now: Date): boolean {
+  return now < graceEndsAt(expiresAt)
+}
+
+/** The answer to `GET /entitlement/status`, to a purchase and to a join. */
+export const entitlementStatusSchema = z.discriminatedUnion("plan", [
+  z.object({
+    plan: z.literal("free"),
+    source: z.null(),
+    period: z.null(),
+    expiresAt: z.null(),
+    familyCode: z.null(),
+    members: z.array(familyMemberSchema).max(0),
+    deviceId: z.null(),
+  }),
+  z.object({
+    plan: z.literal("family"),
+    source: z.enum(["purchase", "shared"]),
+    period: periodSchema,
+    /** The end of the paid period. The grace period comes on top. */
+    expiresAt: z.iso.datetime(),
+    /** The holder's current code. A member sees only the one it joined with, while valid. */
+    familyCode: shareCodeSchema.nullable(),
+    /** Oldest first. Empty for anyone but the holder. */
+    members: z.array(familyMemberSchema),
+    /** A member's own public id, which it needs to leave. Null for the holder. */
+    deviceId: deviceIdSchema.nullable(),
+  }),
+])
+export type EntitlementStatus = z.infer<typeof entitlementStatusSchema>
+
+export const FREE_STATUS: EntitlementStatus = {
+  plan: "free",
+  source: null,
+  period: null,
+  expiresAt: null,
+  familyCode: null,
+  members: [],
+  deviceId: null,
+}

@@ -1,0 +1,29 @@
+import { z } from "zod"
+
+/** The most that a rule file may unpack to. The server publishes nothing larger. */
+export const MAX_RULE_FILE_BYTES = 32 * 1024 * 1024
+
+export const tierSchema = z.enum(["free", "family"])
+
+export const ruleVersionSchema = z.int32().positive()
+
+/** The query of `GET /rules/manifest`. Without `format`, the server's own is meant. */
+export const manifestQuerySchema = z.object({
+  tier: tierSchema,
+  format: z.coerce.number().pipe(z.int32().positive()).optional(),
+})
+
+export const manifestSchema = z.object({
+  version: ruleVersionSchema,
+  tier: tierSchema,
+  /** Of the unpacked bytes. */
+  sha256: z.string().regex(/^[0-9a-f]{64}$/),
+  publishedAt: z.iso.datetime(),
+  /** A path, so that a manifest can never send the app to another origin. */
+  url: z.string().regex(/^\/rules\/\d+$/),
+})
+export type Manifest = z.infer<typeof manifestSchema>
+
+export function ruleFilePath(version: number): string {
+  return `/rules/${version}`
+}
