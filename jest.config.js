@@ -1,0 +1,55 @@
+const expoPreset = require("jest-expo/jest-preset")
+
+const NODE_FOLDERS = "{engine,compiler,tools,contract,server,scripts,plugins}"
+const APP_FOLDERS =
+  "{components,constants,hooks,locales,modules,services,stores,test-utils,utils}"
+
+const shared = {
+  setupFilesAfterEnv: ["<rootDir>/test-utils/seed-properties.ts"],
+  modulePathIgnorePatterns: ["<rootDir>/(dist|ios|data|.expo)/", "/\\.build/"],
+}
+
+module.exports = {
+  // The first render of a route compiles React Native, which takes half a minute cold.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: "node",
+      testEnvironment: "node",
+      testMatch: [`<rootDir>/${NODE_FOLDERS}/**/*.test.ts`],
+      testPathIgnorePatterns: ["/node_modules/", "\\.(postgres|native)\\.test\\.ts$"],
+      transform: {
+        "\\.ts$": [
+          "babel-jest",
+          {
+            presets: ["@babel/preset-typescript"],
+            plugins: ["@babel/plugin-transform-modules-commonjs"],
+          },
+        ],
+      },
+    },
+    {
+      ...shared,
+      displayName: "app",
+      preset: "jest-expo",
+      testMatch: [`<rootDir>/${APP_FOLDERS}/**/*.test.{ts,tsx}`],
+      testPathIgnorePatterns: ["/node_modules/", "\\.(postgres|native)\\.test\\.ts$"],
+      setupFiles: [
+        "react-native-gesture-handler/jestSetup",
+        "<rootDir>/test-utils/mock-native-modules.ts",
+      ],
+      // @xstate/store ships only ES modules.
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace("(?!(", "(?!(@xstate|")
+      ),
+      moduleNameMapper: {
+        "^expo-sqlite$": "<rootDir>/test-utils/expo-sqlite.ts",
+        "^lucide-react-native/icons/(.*)$":
+          "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+        // The browser build that axios would resolve to cannot reach a loopback server.
+        "^axios$": "<rootDir>/node_modules/axios/dist/node/axios.cjs",
+      },
+    },
+  ],
+}
