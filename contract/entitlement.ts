@@ -22,7 +22,8 @@ export const entitlementStatusSchema = z.discriminatedUnion("plan", [
     plan: z.literal("free"),
     source: z.null(),
     period: z.null(),
-    expiresAt: z.null(),
+    /** When a lapsed plan expired. Null if the server knows of no plan at all. */
+    expiresAt: z.iso.datetime().nullable(),
     familyCode: z.null(),
     members: z.array(familyMemberSchema).max(0),
     deviceId: z.null(),
@@ -43,7 +44,7 @@ export const entitlementStatusSchema = z.discriminatedUnion("plan", [
 ])
 export type EntitlementStatus = z.infer<typeof entitlementStatusSchema>
 
-export const FREE_STATUS: EntitlementStatus = {
+export const FREE_STATUS = {
   plan: "free",
   source: null,
   period: null,
@@ -51,4 +52,4 @@ export const FREE_STATUS: EntitlementStatus = {
   familyCode: null,
   members: [],
   deviceId: null,
-}
+} satisfies EntitlementStatus
