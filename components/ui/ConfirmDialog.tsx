@@ -1,0 +1,73 @@
+import { useTranslation } from "react-i18next"
+import { Modal, ScrollView, StyleSheet, View } from "react-native"
+import { useReducedMotion } from "react-native-reanimated"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { MAX_CONTENT_WIDTH } from "../../constants/tokens"
+import { useColors } from "../../hooks/use-colors"
+import { useLayout } from "../../hooks/use-layout"
+import { Button } from "./Button"
+import { Card } from "./Card"
+import { Text } from "./Text"
+
+interface Props {
+  visible: boolean
+  title: string
+  message: string
+  confirmLabel: string
+  cancelLabel?: string
+  tone?: "accent" | "danger"
+  onConfirm: () => void
+  onCancel: () => void
+}
+
+/** In place of the system's alert, whose small type does not start at our size. */
+export function ConfirmDialog({
+  visible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  tone = "danger",
+  onConfirm,
+  onCancel,
+}: Props) {
+  const { t } = useTranslation()
+  const colors = useColors()
+  const { gutter } = useLayout()
+  const { top, bottom } = useSafeAreaInsets()
+  const reducedMotion = useReducedMotion()
+  if (!visible) return null
+  return (
+    <Modal
+      transparent
+      aria-label={title}
+      animationType={reducedMotion ? "none" : "fade"}
+      onRequestClose={onCancel}
+    >
+      <ScrollView
+        style={{ backgroundColor: colors.scrim }}
+        contentContainerStyle={[
+          styles.backdrop,
+          { padding: gutter, paddingTop: top + gutter, paddingBottom: bottom + gutter },
+        ]}
+      >
+        <View style={styles.dialog} onAccessibilityEscape={onCancel}>
+          <Card title={title}>
+            <Text>{message}</Text>
+            <Button label={confirmLabel} tone={tone} onPress={onConfirm} />
+            <Button
+              label={cancelLabel ?? t("common.cancel")}
+              variant="secondary"
+              onPress={onCancel}
+            />
+          </Card>
+        </View>
+      </ScrollView>
+    </Modal>
+  )
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flexGrow: 1, justifyContent: "center", alignItems: "center" },
+  dialog: { width: "100%", maxWidth: MAX_CONTENT_WIDTH },
+})

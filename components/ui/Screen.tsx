@@ -1,0 +1,82 @@
+import type { ReactNode, Ref } from "react"
+import { ScrollView, StyleSheet, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { MAX_CONTENT_WIDTH, SPACE } from "../../constants/tokens"
+import { useColors } from "../../hooks/use-colors"
+import { useLayout } from "../../hooks/use-layout"
+import { BackButton } from "./BackButton"
+import { Text } from "./Text"
+
+interface Props {
+  title?: string
+  /** A tab has no Back button, and the tab bar keeps it clear of the home bar. */
+  tab?: boolean
+  /** Stays in view above the content. A Back button, unless given. */
+  header?: ReactNode
+  /** Stays in view under the content, unless the text is large. Not for forms. */
+  footer?: ReactNode
+  scrollRef?: Ref<ScrollView>
+  children: ReactNode
+}
+
+export function Screen({
+  title,
+  tab = false,
+  header = tab ? null : <BackButton />,
+  footer,
+  scrollRef,
+  children,
+}: Props) {
+  const colors = useColors()
+  const insets = useSafeAreaInsets()
+  const { largeText, gutter } = useLayout()
+  const column = [styles.column, { paddingHorizontal: gutter }]
+  const pinnedFooter = Boolean(footer) && !largeText
+  const bottom = tab ? 0 : insets.bottom
+
+  return (
+    <View
+      role="main"
+      style={[
+        styles.fill,
+        { backgroundColor: colors.background, paddingTop: insets.top },
+      ]}
+    >
+      {header && <View style={column}>{header}</View>}
+      <ScrollView
+        ref={scrollRef}
+        tabIndex={0}
+        automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          column,
+          styles.content,
+          {
+            paddingTop: header ? SPACE.xs : SPACE.lg,
+            paddingBottom: SPACE.xl + (pinnedFooter ? 0 : bottom),
+          },
+        ]}
+      >
+        {title && <Text variant="title">{title}</Text>}
+        {children}
+        {footer && !pinnedFooter && <View style={styles.footer}>{footer}</View>}
+      </ScrollView>
+      {pinnedFooter && (
+        <View style={[styles.edge, { borderColor: colors.border }]}>
+          <View style={[column, styles.footer, { paddingBottom: SPACE.md + bottom }]}>
+            {footer}
+          </View>
+        </View>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
+  content: { flexGrow: 1, gap: SPACE.lg },
+  edge: { borderTopWidth: 1 },
+  footer: { gap: SPACE.sm, paddingTop: SPACE.md },
+})

@@ -1,0 +1,20 @@
+import {
+  LARGE_TEXT_SCALE,
+  MAX_FONT_SIZE,
+  SPACE,
+  TYPE,
+  type TextVariant,
+} from "../constants/tokens"
+import { useTextScale } from "./use-text-scale"
+
+export function useLayout() {
+  const largeText = useTextScale() >= LARGE_TEXT_SCALE
+  return { largeText, gutter: largeText ? SPACE.md : SPACE.lg }
+}
+
+/** Follows the phone's text size upwards only: ours is already the least that we allow. */
+export function useTextStyle(variant: TextVariant, maxSize: number = MAX_FONT_SIZE) {
+  const { size, leading, font } = TYPE[variant]
+  const fontSize = Math.min(size * Math.max(useTextScale(), 1), maxSize)
+  return { fontFamily: font, fontSize, lineHeight: Math.round(fontSize * leading) }
+}

@@ -1,0 +1,4 @@
+import { useWindowDimensions } from "react-native"
+
+/** The text size chosen in the phone's settings, where 1 is the default. */
+export const useTextScale = () => useWindowDimensions().fontScale

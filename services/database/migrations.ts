@@ -1,0 +1,38 @@
+import type { SQLiteDatabase } from "expo-sqlite"
+import { FAMILY_TABLES } from "./family-tables"
+
+/** Append only: a phone's `user_version` counts how many of these it has run. */
+const MIGRATIONS = [
+  `CREATE TABLE settings (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    language TEXT NOT NULL,
+    wifiOnly INTEGER NOT NULL,
+    alertsEnabled INTEGER NOT NULL,
+    onboardingDone INTEGER NOT NULL,
+    region TEXT
+  );
+  CREATE TABLE filter_confirmation (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    confirmedAt TEXT NOT NULL,
+    iosVersion INTEGER NOT NULL,
+    phoneMark TEXT NOT NULL
+  );
+  CREATE TABLE trusted_contacts (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    phone TEXT NOT NULL UNIQUE
+  );
+  ${FAMILY_TABLES}`,
+]
+
+export async function migrate(database: SQLiteDatabase, migrations = MIGRATIONS) {
+  const row = await database.getFirstAsync<{ user_version: number }>(
+    "PRAGMA user_version"
+  )
+  for (let done = row?.user_version ?? 0; done < migrations.length; done++) {
+    await database.withTransactionAsync(async () => {
+      await database.execAsync(migrations[done])
+      await database.execAsync(`PRAGMA user_version = ${done + 1}`)
+    })
+  }
+}

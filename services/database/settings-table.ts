@@ -1,0 +1,37 @@
+import { z } from "zod"
+import { APP_LANGUAGES, REGIONS, type Settings } from "../../types/settings"
+import { withDatabase } from "./connection"
+
+const flag = z.literal([0, 1]).transform(Boolean)
+const settingsRow = z.object({
+  language: z.enum(APP_LANGUAGES),
+  wifiOnly: flag,
+  alertsEnabled: flag,
+  onboardingDone: flag,
+  region: z.enum(REGIONS).nullable(),
+})
+const COLUMNS = settingsRow.keyof().options
+
+/** The stored settings. The very first read stores `defaults`. */
+export function readSettings(defaults: Settings): Promise<Settings> {
+  return withDatabase(async (database) => {
+    const stored = await database.getFirstAsync("SELECT * FROM settings")
+    if (stored) return settingsRow.parse(stored)
+    await database.runAsync(
+      `INSERT INTO settings (id, ${COLUMNS.join()}) VALUES (1, ?, ?, ?, ?, ?)`,
+      COLUMNS.map((column) => defaults[column])
+    )
+    return defaults
+  })
+}
+
+/** Touches only the given fields, so that it cannot overwrite what was never read. */
+export async function writeSettings(changes: Partial<Settings>) {
+  const columns = COLUMNS.filter((column) => changes[column] !== undefined)
+  await withDatabase((database) =>
+    database.runAsync(
+      `UPDATE settings SET ${columns.map((column) => `${column} = ?`).join()}`,
+      columns.map((column) => changes[column] ?? null)
+    )
+  )
+}

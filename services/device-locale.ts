@@ -1,0 +1,21 @@
+import { getLocales } from "expo-localization"
+import { APP_LANGUAGES, type AppLanguage, type Region } from "../types/settings"
+
+/** The first of the phone's preferred languages that the app speaks. */
+export function deviceLanguage(): AppLanguage {
+  const spoken = getLocales().flatMap(({ languageCode }) =>
+    APP_LANGUAGES.filter((language) => language === languageCode)
+  )
+  return spoken[0] ?? "en"
+}
+
+export function deviceCountry(): string | null {
+  return getLocales()[0].regionCode
+}
+
+/** Null outside the US and the UK: a guessed region would offer a wrong emergency number. */
+export function deviceRegion(): Region | null {
+  const country = deviceCountry()
+  if (country === "US") return "US"
+  return country === "GB" ? "UK" : null
+}

@@ -1,0 +1,22 @@
+import "intl-pluralrules"
+import { createInstance } from "i18next"
+import { initReactI18next } from "react-i18next"
+import enFamily from "../locales/en/family.json"
+import en from "../locales/en/translation.json"
+import esFamily from "../locales/es/family.json"
+import es from "../locales/es/translation.json"
+import { deviceLanguage } from "./device-locale"
+
+export const i18n = createInstance()
+
+void i18n.use(initReactI18next).init({
+  lng: deviceLanguage(),
+  fallbackLng: "en",
+  resources: {
+    en: { translation: en, family: enFamily },
+    es: { translation: es, family: esFamily },
+  },
+  initAsync: false,
+  // React shows values as text. Skipping on variables keeps a name like "$t(x)" a name.
+  interpolation: { escapeValue: false, skipOnVariables: true },
+})

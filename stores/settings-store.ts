@@ -1,0 +1,51 @@
+import { createStore } from "@xstate/store"
+import { readSettings, writeSettings } from "../services/database/settings-table"
+import { deviceLanguage, deviceRegion } from "../services/device-locale"
+import { i18n } from "../services/i18n"
+import type { Settings } from "../types/settings"
+
+const defaults: Settings = {
+  language: deviceLanguage(),
+  wifiOnly: false,
+  alertsEnabled: false,
+  onboardingDone: false,
+  region: deviceRegion(),
+}
+
+/** Until the status is "ready" the settings are the phone's, so the guide always opens. */
+export const settingsStore = createStore({
+  context: { status: "loading" as "loading" | "ready" | "failed", settings: defaults },
+  on: {
+    loaded: (_context, { settings }: { settings: Settings }) => ({
+      status: "ready" as const,
+      settings,
+    }),
+    loadFailed: (context) => ({ ...context, status: "failed" as const }),
+    changed: (context, { changes }: { changes: Partial<Settings> }) => ({
+      ...context,
+      settings: { ...context.settings, ...changes },
+    }),
+  },
+})
+
+settingsStore
+  .select(({ settings }) => settings.language)
+  .subscribe((language) => void i18n.changeLanguage(language))
+
+/** Rejects when the database cannot be read, and leaves what is stored alone. */
+export async function loadSettings(): Promise<Settings> {
+  try {
+    const settings = await readSettings(defaults)
+    settingsStore.trigger.loaded({ settings })
+    return settings
+  } catch (error) {
+    settingsStore.trigger.loadFailed()
+    throw error
+  }
+}
+
+/** Stores first, so a screen never shows a change that was not kept. */
+export async function saveSettings(changes: Partial<Settings>) {
+  await writeSettings(changes)
+  settingsStore.trigger.changed({ changes })
+}

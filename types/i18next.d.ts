@@ -1,0 +1,8 @@
+import type family from "../locales/en/family.json"
+import type translation from "../locales/en/translation.json"
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation; family: typeof family }
+  }
+}
