@@ -1,0 +1,41 @@
+// Writes the generated files into the folder that it is given. Run by build.js.
+import { buildSync, type BuildOptions } from "esbuild"
+import { readFileSync, writeFileSync } from "node:fs"
+import path from "node:path"
+import { compileRules, readRuleSources, RuleSourceError } from "../compiler"
+
+// The project's tsconfig.json extends Expo's, which a server-only install lacks.
+const BUNDLE: BuildOptions = { bundle: true, tsconfigRaw: {}, logLevel: "error" }
+
+function writeOutputs(folder: string) {
+  writeFileSync(path.join(folder, "rules.bin"), compileRules(readRuleSources("rules")))
+
+  buildSync({
+    ...BUNDLE,
+    entryPoints: ["engine/bare-context.ts"],
+    outfile: path.join(folder, "engine.js"),
+    format: "iife",
+    target: "ios16.4",
+    minify: true,
+  })
+
+  const licences = ["commander", "zod"].map(
+    (name) => `${name}\n${readFileSync(`node_modules/${name}/LICENSE`, "utf8")}`
+  )
+  buildSync({
+    ...BUNDLE,
+    entryPoints: ["tools/cli/main.ts"],
+    outfile: path.join(folder, "cli.js"),
+    platform: "node",
+    target: "node20",
+    footer: { js: `/* Bundled libraries:\n\n${licences.join("\n")}*/` },
+  })
+}
+
+try {
+  writeOutputs(process.argv[2])
+} catch (error) {
+  if (!(error instanceof RuleSourceError)) throw error
+  console.error(error.message)
+  process.exitCode = 1
+}
