@@ -5,3 +5,9 @@ jest.mock("react-native-device-info", () =>
 jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock")
 )
+jest.mock("../services/rule-files/platform", () =>
+  require("../services/rule-files/test-utils/memory-platform")
+)
+jest.mock("../modules/call-directory/src/call-directory-module", () =>
+  require("../modules/call-directory/src/call-directory-module.web")
+)
