@@ -1,5 +1,18 @@
 import type { ExpoConfig } from "expo/config"
 import { version } from "./package.json"
+import { readBuildSettings } from "./plugins/build-settings"
+
+const { teamId, bundleId, appGroup, buildNumber } = readBuildSettings(process.env)
+
+/** What the server keeps of a phone on the Family plan. PRIVACY.md has the details. */
+const collected = ["DeviceID", "Name", "PurchaseHistory"].map((type) => ({
+  NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+  NSPrivacyCollectedDataTypeLinked: true,
+  NSPrivacyCollectedDataTypeTracking: false,
+  NSPrivacyCollectedDataTypePurposes: [
+    "NSPrivacyCollectedDataTypePurposeAppFunctionality",
+  ],
+}))
 
 const config: ExpoConfig = {
   name: "SMS Scam Filter",
@@ -7,9 +20,58 @@ const config: ExpoConfig = {
   scheme: "smsscamfilter",
   version,
   platforms: ["ios", "web"],
+  orientation: "portrait",
   userInterfaceStyle: "automatic",
-  web: { bundler: "metro", output: "single" },
-  plugins: ["expo-router"],
+  icon: "./assets/icon.png",
+  locales: { en: "./locales/en/native.json", es: "./locales/es/native.json" },
+  ios: {
+    appleTeamId: teamId,
+    bundleIdentifier: bundleId,
+    buildNumber,
+    config: { usesNonExemptEncryption: false },
+    entitlements: { "com.apple.security.application-groups": [appGroup] },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: collected,
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryFileTimestamp",
+          NSPrivacyAccessedAPITypeReasons: ["C617.1"],
+        },
+      ],
+    },
+  },
+  web: { bundler: "metro", output: "single", favicon: "./assets/favicon.png" },
+  plugins: [
+    // First, because the first plugin listed has the last word on entitlements.
+    "./plugins/without-push",
+    "expo-router",
+    "expo-sqlite",
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-camera",
+      {
+        cameraPermission: "The camera is used only to scan your family's share code.",
+        microphonePermission: false,
+      },
+    ],
+    "expo-notifications",
+    "expo-background-task",
+    ["expo-localization", { supportedLocales: ["en", "es"] }],
+    "expo-font",
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-icon.png",
+        imageWidth: 160,
+        backgroundColor: "#FFF8F0",
+        dark: { backgroundColor: "#1D161B" },
+      },
+    ],
+    "./plugins/with-filter-engine",
+    ["./plugins/with-app-group-setting", { appGroup }],
+    "@bacons/apple-targets",
+  ],
   experiments: { typedRoutes: true },
 }
 
