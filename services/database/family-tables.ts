@@ -3,22 +3,20 @@
  * A table whose `id` must be 1 holds one record at most.
  */
 export const FAMILY_TABLES = `
-  CREATE TABLE rule_set (
-    id INTEGER PRIMARY KEY CHECK (id = 1),
+  CREATE TABLE rule_sets (
+    tier TEXT PRIMARY KEY,
     version INTEGER NOT NULL,
-    tier TEXT NOT NULL,
     downloadedAt TEXT NOT NULL,
     publishedAt TEXT NOT NULL,
     sha256 TEXT NOT NULL,
     ruleCount INTEGER NOT NULL
   );
-
-  CREATE TABLE rule_check (
-    id INTEGER PRIMARY KEY CHECK (id = 1),
-    succeededAt TEXT NOT NULL,
-    tier TEXT,
-    appVersion TEXT,
-    outcome TEXT
+  -- The latest check that ended each way.
+  CREATE TABLE rule_checks (
+    outcome TEXT PRIMARY KEY,
+    at TEXT NOT NULL,
+    tier TEXT NOT NULL,
+    appVersion TEXT NOT NULL
   );
 
   -- The family code belongs to this record, but is kept in the secure store.
@@ -31,19 +29,16 @@ export const FAMILY_TABLES = `
     lastCheckedAt TEXT NOT NULL,
     deviceId TEXT
   );
-
   CREATE TABLE family_members (
     deviceId TEXT PRIMARY KEY,
     nickname TEXT NOT NULL,
     joinedAt TEXT NOT NULL
   );
-
   CREATE TABLE purchase (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     receipt TEXT NOT NULL,
     delivered INTEGER NOT NULL
   );
-
   -- What the local billing service remembers in place of a store.
   CREATE TABLE local_store (
     id INTEGER PRIMARY KEY CHECK (id = 1),
@@ -59,14 +54,11 @@ export const FAMILY_TABLES = `
     body_es TEXT NOT NULL,
     example_en TEXT NOT NULL,
     example_es TEXT NOT NULL,
-    category TEXT NOT NULL
+    category TEXT NOT NULL,
+    publishedAt TEXT NOT NULL
   );
-
-  CREATE TABLE alert_feed (
-    id INTEGER PRIMARY KEY CHECK (id = 1),
-    since TEXT,
-    notifyAt TEXT
-  );
+  -- Wall-clock times with no zone, so that 10:00 stays 10:00 wherever the phone goes.
+  CREATE TABLE alert_reminders (localTime TEXT PRIMARY KEY);
 
   -- Every number of a list has the same label and date, so those are stored once.
   CREATE TABLE reported_numbers (digits INTEGER PRIMARY KEY);
@@ -78,4 +70,10 @@ export const FAMILY_TABLES = `
   );
   CREATE VIEW call_labels AS
     SELECT '+' || digits AS number, label, updatedAt FROM reported_numbers, call_label_list;
+  -- What iOS was last asked to load, and how that ended.
+  CREATE TABLE call_directory (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    contents TEXT,
+    outcome TEXT NOT NULL
+  );
 `

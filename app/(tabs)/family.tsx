@@ -1,0 +1,30 @@
+import { useTranslation } from "react-i18next"
+import { FamilyPitch } from "../../components/family/FamilyPitch"
+import { HolderView } from "../../components/family/HolderView"
+import { MemberView } from "../../components/family/MemberView"
+import { PlanBadge } from "../../components/family/PlanBadge"
+import { PlanTerm } from "../../components/family/PlanTerm"
+import { Group } from "../../components/ui/Group"
+import { Notice } from "../../components/ui/Notice"
+import { ProblemNotice } from "../../components/ui/ProblemNotice"
+import { Screen } from "../../components/ui/Screen"
+import { usePlan } from "../../hooks/use-plan"
+
+export default function FamilyScreen() {
+  const { t } = useTranslation("family")
+  const { data: state, error } = usePlan()
+  return (
+    // The key scrolls back to the top when the screen changes to another view.
+    <Screen key={state?.role} tab title={t("title")}>
+      <Group gap="sm">
+        <PlanBadge />
+        {state?.plan === "family" && <PlanTerm state={state} />}
+      </Group>
+      <ProblemNotice error={error} />
+      {state?.plan === "free" && state.lapsed && <Notice message={t("plan.lapsed")} />}
+      {state?.plan === "free" && <FamilyPitch />}
+      {state?.role === "holder" && <HolderView state={state} />}
+      {state?.role === "member" && <MemberView />}
+    </Screen>
+  )
+}

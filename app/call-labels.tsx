@@ -1,0 +1,57 @@
+import PhoneIncoming from "lucide-react-native/icons/phone-incoming"
+import { useTranslation } from "react-i18next"
+import { CallLabelSteps } from "../components/call-labels/CallLabelSteps"
+import { FamilyPitch } from "../components/family/FamilyPitch"
+import { Card } from "../components/ui/Card"
+import { Notice } from "../components/ui/Notice"
+import { Screen } from "../components/ui/Screen"
+import { Text } from "../components/ui/Text"
+import { useCallLabels } from "../hooks/use-call-labels"
+import { useFormatDate } from "../hooks/use-format-date"
+import { usePlan } from "../hooks/use-plan"
+
+const TONES = {
+  enabled: "success",
+  disabled: "warning",
+  unknown: "warning",
+  notLoaded: "warning",
+  unavailable: "accent",
+} as const
+
+export default function CallLabelsScreen() {
+  const { t } = useTranslation("family")
+  const formatDate = useFormatDate()
+  const plan = usePlan().data?.plan
+  const { state, list } = useCallLabels() ?? {}
+  return (
+    <Screen title={t("calls.title")}>
+      <Text>{t("calls.intro", { label: t("calls.label") })}</Text>
+      {plan === "free" && (
+        <>
+          <Notice message={t("plan.familyOnly")} />
+          <FamilyPitch />
+        </>
+      )}
+      {plan === "family" && state && (
+        <>
+          <Card
+            title={t(`calls.state.${state}`)}
+            icon={PhoneIncoming}
+            tone={TONES[state]}
+          >
+            {state === "notLoaded" && <Text>{t("calls.notLoadedHint")}</Text>}
+            <Text>
+              {list?.count
+                ? t("calls.list", { count: list.count, date: formatDate(list.updatedAt) })
+                : t("calls.noList")}
+            </Text>
+          </Card>
+          {state !== "enabled" && <CallLabelSteps />}
+          <Text variant="small" color="muted">
+            {t("calls.source")}
+          </Text>
+        </>
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,74 @@
+import { useRouter } from "expo-router"
+import Check from "lucide-react-native/icons/check"
+import { useTranslation } from "react-i18next"
+import { PlanTerm } from "../components/family/PlanTerm"
+import { Benefits } from "../components/plans/Benefits"
+import { FamilyOffer } from "../components/plans/FamilyOffer"
+import { StoreControls } from "../components/plans/StoreControls"
+import { Badge } from "../components/ui/Badge"
+import { Button } from "../components/ui/Button"
+import { Card } from "../components/ui/Card"
+import { Notice } from "../components/ui/Notice"
+import { ProblemNotice } from "../components/ui/ProblemNotice"
+import { Screen } from "../components/ui/Screen"
+import { Text } from "../components/ui/Text"
+import type { ProductId } from "../contract"
+import { useBilling } from "../hooks/use-billing"
+import { usePlan } from "../hooks/use-plan"
+
+export default function PlansScreen() {
+  const { t } = useTranslation("family")
+  const router = useRouter()
+  const state = usePlan().data
+  const { products, order, isLocal } = useBilling()
+  const isRestore = order.variables === "restore"
+  const yours = <Badge label={t("plans.yours")} tone="success" icon={Check} />
+
+  function place(wanted: ProductId | "restore") {
+    if (order.isPending) return
+    order.mutate(wanted, { onSuccess: () => router.dismissTo("/family") })
+  }
+
+  return (
+    <Screen title={t("plans.title")}>
+      {isLocal && <Notice message={t("plans.noCharge")} />}
+
+      <Card title={t("plan.free")}>
+        {state?.plan === "free" && yours}
+        <Text color="muted">{t("plans.freeForever")}</Text>
+        <Benefits plan="free" />
+      </Card>
+
+      <Card title={t("plan.family")}>
+        {state?.plan === "family" && yours}
+        {state?.plan === "family" && <PlanTerm state={state} />}
+        <Text color="muted">{t("plans.everythingInFree")}</Text>
+        <Benefits plan="family" />
+        {state?.role === "member" && <Notice message={t("plans.sharedWithYou")} />}
+        {state?.role !== "member" && products.data && (
+          <FamilyOffer
+            products={products.data}
+            paidPeriod={state?.role && !state.inGrace ? state.period : null}
+            busy={order.isPending && !isRestore}
+            onBuy={place}
+          />
+        )}
+        <ProblemNotice error={products.error ?? (isRestore ? null : order.error)} />
+      </Card>
+
+      <Button
+        variant="secondary"
+        label={t("plans.restore")}
+        busy={order.isPending && isRestore}
+        onPress={() => place("restore")}
+      />
+      <ProblemNotice error={isRestore ? order.error : null} />
+      <Button
+        variant="plain"
+        label={t("plans.privacy")}
+        onPress={() => router.push("/about")}
+      />
+      {isLocal && <StoreControls />}
+    </Screen>
+  )
+}

@@ -1,0 +1,21 @@
+import { useRouter } from "expo-router"
+import { useTranslation } from "react-i18next"
+import { Benefits } from "../plans/Benefits"
+import { Button } from "../ui/Button"
+import { Card } from "../ui/Card"
+import { FamilyLink } from "./FamilyLink"
+
+/** For a phone on Free: the two ways to get the Family plan. */
+export function FamilyPitch() {
+  const { t } = useTranslation("family")
+  const router = useRouter()
+  return (
+    <>
+      <FamilyLink to="join" />
+      <Card title={t("pitch.title")}>
+        <Benefits plan="family" />
+        <Button label={t("pitch.action")} onPress={() => router.push("/plans")} />
+      </Card>
+    </>
+  )
+}

@@ -1,0 +1,27 @@
+import { useIsFocused } from "expo-router"
+import { usePlanRefresh } from "../../hooks/use-plan"
+import type { FamilyPlanState } from "../../types/plan"
+import { CallLabelsLink } from "../call-labels/CallLabelsLink"
+import { Group } from "../ui/Group"
+import { FamilyLink } from "./FamilyLink"
+import { MembersCard } from "./MembersCard"
+import { ShareCodeCard } from "./ShareCodeCard"
+
+/** While the code is on show, a relative who joins should appear without being asked for. */
+const MEMBERS_REFRESH_MS = 5000
+
+export function HolderView({ state }: { state: FamilyPlanState }) {
+  usePlanRefresh({ refetchInterval: useIsFocused() && MEMBERS_REFRESH_MS })
+  return (
+    <>
+      <ShareCodeCard code={state.familyCode} />
+      <MembersCard state={state} />
+      <Group>
+        <FamilyLink to="alerts" />
+        <CallLabelsLink />
+        <FamilyLink to="plans" />
+        <FamilyLink to="join" />
+      </Group>
+    </>
+  )
+}

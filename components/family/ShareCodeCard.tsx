@@ -1,0 +1,83 @@
+import QrCode from "lucide-react-native/icons/qr-code"
+import Share from "lucide-react-native/icons/share"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { useChangeCode, useShareText } from "../../hooks/use-family"
+import { Button } from "../ui/Button"
+import { Card } from "../ui/Card"
+import { ConfirmDialog } from "../ui/ConfirmDialog"
+import { Notice } from "../ui/Notice"
+import { ProblemNotice } from "../ui/ProblemNotice"
+import { Text } from "../ui/Text"
+import { ShareCode } from "./ShareCode"
+
+export function ShareCodeCard({ code }: { code: string | null }) {
+  const { t } = useTranslation("family")
+  const change = useChangeCode()
+  const [asking, setAsking] = useState<"new" | "revoked" | null>(null)
+  const isBusy = (to: typeof asking) => change.isPending && change.variables.to === to
+
+  return (
+    <Card title={t("code.title")} icon={QrCode}>
+      {code ? (
+        <>
+          <ShareCode code={code} />
+          <Text>{t("code.howToJoin")}</Text>
+          <SendCode key={code} code={code} />
+          <Button
+            variant="secondary"
+            label={t("code.new.action")}
+            busy={isBusy("new")}
+            onPress={() => setAsking("new")}
+          />
+          <Button
+            variant="plain"
+            tone="danger"
+            label={t("code.revoked.action")}
+            busy={isBusy("revoked")}
+            onPress={() => setAsking("revoked")}
+          />
+        </>
+      ) : (
+        <>
+          <Text>{t("code.none")}</Text>
+          <Button
+            label={t("code.create")}
+            busy={change.isPending}
+            onPress={() => change.mutate({ to: "new" })}
+          />
+        </>
+      )}
+      <ProblemNotice error={change.error} />
+      {code && asking && (
+        <ConfirmDialog
+          visible
+          title={t(`code.${asking}.question`)}
+          message={t("code.stopsWorking")}
+          confirmLabel={t(`code.${asking}.action`)}
+          tone={asking === "new" ? "accent" : "danger"}
+          onCancel={() => setAsking(null)}
+          onConfirm={() => {
+            setAsking(null)
+            change.mutate({ to: asking, code })
+          }}
+        />
+      )}
+    </Card>
+  )
+}
+
+function SendCode({ code }: { code: string }) {
+  const { t } = useTranslation("family")
+  const share = useShareText()
+  return (
+    <>
+      <Button
+        icon={Share}
+        label={t("code.send")}
+        onPress={() => share.mutate(t("code.invitation", { code }))}
+      />
+      {share.data === "copied" && <Notice tone="success" message={t("code.copied")} />}
+    </>
+  )
+}

@@ -1,0 +1,48 @@
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import type { Period, ProductId } from "../../contract"
+import type { Product } from "../../types/billing"
+import { Button } from "../ui/Button"
+import { Choice } from "../ui/Choice"
+import { Text } from "../ui/Text"
+
+interface Props {
+  products: Product[]
+  /** The period that this phone is paying for now. */
+  paidPeriod: Period | null
+  busy: boolean
+  onBuy: (productId: ProductId) => void
+}
+
+export function FamilyOffer({ products, paidPeriod, busy, onBuy }: Props) {
+  const { t } = useTranslation("family")
+  const [picked, setPicked] = useState<Period | null>(null)
+  const period = picked ?? paidPeriod ?? "yearly"
+  const product = products.find((product) => product.period === period) ?? products[0]
+  const { price } = product
+
+  return (
+    <>
+      <Choice
+        label={t("plans.howOften")}
+        value={product.period}
+        onChange={setPicked}
+        options={products.map(({ period, price }) => ({
+          value: period,
+          label: t(`plans.${period}.name`),
+          hint: t(`plans.${period}.price`, { price }),
+        }))}
+      />
+      {product.period !== paidPeriod && (
+        <Button
+          label={t(`plans.${product.period}.${paidPeriod ? "switch" : "buy"}`)}
+          busy={busy}
+          onPress={() => onBuy(product.id)}
+        />
+      )}
+      <Text variant="small" color="muted">
+        {t(`plans.${product.period}.renewal`, { price })} {t("plans.howToCancel")}
+      </Text>
+    </>
+  )
+}

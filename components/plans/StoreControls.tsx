@@ -1,0 +1,44 @@
+import FlaskConical from "lucide-react-native/icons/flask-conical"
+import { useTranslation } from "react-i18next"
+import { useStoreSimulation } from "../../hooks/use-store-simulation"
+import { BILLING_ERRORS } from "../../types/billing"
+import { Button } from "../ui/Button"
+import { Card } from "../ui/Card"
+import { Choice } from "../ui/Choice"
+import { Notice } from "../ui/Notice"
+import { ProblemNotice } from "../ui/ProblemNotice"
+import { Text } from "../ui/Text"
+
+const ANSWERS = ["success", ...BILLING_ERRORS] as const
+const EVENTS = ["approve", "renew", "copy", "paste"] as const
+
+/** Plays the part of the store, in development and the preview. */
+export function StoreControls() {
+  const { t } = useTranslation("family")
+  const { error, chooseError, canApprove, event } = useStoreSimulation()
+  return (
+    <Card title={t("simulate.title")} icon={FlaskConical}>
+      <Text variant="label">{t("simulate.answer")}</Text>
+      <Choice
+        label={t("simulate.answer")}
+        value={error ?? "success"}
+        onChange={(answer) => chooseError(answer === "success" ? null : answer)}
+        options={ANSWERS.map((value) => ({ value, label: t(`simulate.${value}`) }))}
+      />
+      <Text variant="label">{t("simulate.events")}</Text>
+      {EVENTS.filter((name) => name !== "approve" || canApprove).map((name) => (
+        <Button
+          key={name}
+          variant="secondary"
+          label={t(`simulate.${name}.action`)}
+          disabled={event.isPending}
+          onPress={() => event.mutate(name)}
+        />
+      ))}
+      {event.isSuccess && (
+        <Notice tone="success" message={t(`simulate.${event.variables}.done`)} />
+      )}
+      <ProblemNotice error={event.error} />
+    </Card>
+  )
+}

@@ -1,0 +1,21 @@
+import { useProblemMessage } from "../../hooks/use-problem-message"
+import { problemKind, type ProblemKind } from "../../types/problem"
+import { Notice } from "./Notice"
+
+/** Nothing is lost, and nobody has done anything wrong. */
+const MILD: ProblemKind[] = [
+  "offline",
+  "cancelled",
+  "pending",
+  "purchaseKept",
+  "waitingForWifi",
+  "noCamera",
+  "nothingToRestore",
+]
+
+export function ProblemNotice({ error }: { error: Error | null }) {
+  const message = useProblemMessage(error)
+  if (!message) return null
+  const isMild = MILD.includes(problemKind(error))
+  return <Notice tone={isMild ? "warning" : "danger"} message={message} />
+}

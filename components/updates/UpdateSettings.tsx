@@ -1,0 +1,43 @@
+import ShieldCheck from "lucide-react-native/icons/shield-check"
+import { useTranslation } from "react-i18next"
+import { useFormatDate } from "../../hooks/use-format-date"
+import { usePlan } from "../../hooks/use-plan"
+import { useStoredRules } from "../../hooks/use-rule-status"
+import { useSaveSettings, useSettings } from "../../hooks/use-settings"
+import { Card } from "../ui/Card"
+import { Notice } from "../ui/Notice"
+import { SwitchRow } from "../ui/SwitchRow"
+import { Text } from "../ui/Text"
+import { UpdateRulesButton } from "./UpdateRulesButton"
+
+export function UpdateSettings() {
+  const { t } = useTranslation(["family", "translation"])
+  const formatDate = useFormatDate()
+  const plan = usePlan().data?.plan ?? "free"
+  const rules = useStoredRules()
+  const { wifiOnly } = useSettings()
+  const save = useSaveSettings()
+  return (
+    <Card title={t("updates.title")} icon={ShieldCheck}>
+      <Text>{t(`updates.schedule.${plan}`)}</Text>
+      {rules && (
+        <Text variant="small" color="muted">
+          {t("updates.version", {
+            version: rules.version,
+            date: formatDate(rules.updatedAt),
+          })}
+        </Text>
+      )}
+      <SwitchRow
+        label={t("updates.wifiOnly")}
+        hint={t("updates.wifiOnlyHint")}
+        value={wifiOnly}
+        onChange={(wifiOnly) => save.run({ wifiOnly })}
+      />
+      {save.failed && (
+        <Notice tone="danger" message={t("translation:common.saveFailed")} />
+      )}
+      <UpdateRulesButton />
+    </Card>
+  )
+}

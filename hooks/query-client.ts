@@ -1,0 +1,26 @@
+import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query"
+
+/**
+ * A query's key starts with its kind. "stored" reads the phone, and is all that screens
+ * draw from, so they work offline. "server" fetches and stores. "system" hands what is
+ * stored to iOS. After either of those, and after any mutation, "stored" is read again.
+ */
+export const queryClient: QueryClient = new QueryClient({
+  queryCache: new QueryCache({
+    onSettled(_data, _error, query) {
+      if (query.queryKey[0] !== "stored") void rereadStored()
+    },
+  }),
+  mutationCache: new MutationCache({ onSettled: () => rereadStored() }),
+  // Offline, a request must fail with its message rather than wait unseen.
+  defaultOptions: {
+    queries: { networkMode: "always", retry: false },
+    mutations: { networkMode: "always" },
+  },
+})
+
+export async function rereadStored() {
+  // Invalidating alone would keep a first read that began before the change.
+  await queryClient.cancelQueries({ queryKey: ["stored"] })
+  await queryClient.invalidateQueries({ queryKey: ["stored"] })
+}

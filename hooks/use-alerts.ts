@@ -1,0 +1,40 @@
+import { useQuery } from "@tanstack/react-query"
+import type { ScamAlert } from "../contract"
+import { readAlerts } from "../services/alerts/alert-records"
+import { fetchAlerts } from "../services/alerts/fetch-alerts"
+import { queryClient } from "./query-client"
+import { useHasFamily } from "./use-plan"
+import { useSettings } from "./use-settings"
+
+export interface Alert extends Pick<ScamAlert, "id" | "weekOf" | "category"> {
+  title: string
+  body: string
+  example: string
+}
+
+/** The stored alerts, newest first, in the app's language. */
+export function useAlerts() {
+  const { language } = useSettings()
+  const translate = (alert: ScamAlert): Alert => ({
+    id: alert.id,
+    weekOf: alert.weekOf,
+    category: alert.category,
+    title: alert[`title_${language}`],
+    body: alert[`body_${language}`],
+    example: alert[`example_${language}`],
+  })
+  return useQuery(
+    {
+      queryKey: ["stored", "alerts"],
+      queryFn: readAlerts,
+      select: (alerts) => alerts.map(translate),
+    },
+    queryClient
+  )
+}
+
+export const useAlertsRefresh = () =>
+  useQuery(
+    { queryKey: ["server", "alerts"], queryFn: fetchAlerts, enabled: useHasFamily() },
+    queryClient
+  )

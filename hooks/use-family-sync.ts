@@ -1,0 +1,83 @@
+import { focusManager, useQuery } from "@tanstack/react-query"
+import { useRouter } from "expo-router"
+import { useEffect } from "react"
+import { AppState } from "react-native"
+import { syncReminder } from "../services/alerts/reminder"
+import { billing } from "../services/billing"
+import { syncCallLabels } from "../services/call-labels/sync-call-labels"
+import { watchConnection } from "../services/network"
+import { notifications } from "../services/notifications"
+import { acceptReceipt } from "../services/plan/entitlement"
+import { ruleFiles } from "../services/rule-files"
+import { settingsStore } from "../stores/settings-store"
+import { queryClient, rereadStored } from "./query-client"
+import { useAlerts, useAlertsRefresh } from "./use-alerts"
+import { usePlan, usePlanRefresh } from "./use-plan"
+import { useRuleCheck, useStoredRules } from "./use-rule-status"
+import { useStore } from "./use-store"
+import { useTask } from "./use-task"
+
+/** So that a grace period also ends while the app is open. */
+const PLAN_REREAD_MS = 30_000
+
+/**
+ * Keeps the plan, rules, alerts, call labels and notification current while the app runs.
+ * Each query's key names what it depends on, so a change runs it again.
+ */
+export function useFamilySync() {
+  const { status, settings } = useStore(settingsStore)
+  const { language, alertsEnabled } = settings
+  const plan = usePlan({ refetchInterval: PLAN_REREAD_MS }).data?.plan
+  const version = useStoredRules()?.version
+  const alertCount = useAlerts().data?.length
+
+  usePlanRefresh()
+  useRuleCheck()
+  useAlertsRefresh()
+  useQuery(
+    {
+      queryKey: ["system", "labels", version, language],
+      queryFn: () => syncCallLabels().then(() => null),
+      enabled: status === "ready" && version !== undefined,
+    },
+    queryClient
+  )
+  useQuery(
+    {
+      queryKey: ["system", "reminder", plan, alertsEnabled, alertCount, language],
+      queryFn: () => syncReminder(alertsEnabled),
+      enabled: status === "ready",
+    },
+    queryClient
+  )
+  useOutsideEvents()
+}
+
+function useOutsideEvents() {
+  const router = useRouter()
+  const { mutate: onReceipt } = useTask(acceptReceipt)
+
+  useEffect(() => {
+    queryClient.mount()
+    const appState = AppState.addEventListener("change", (state) =>
+      focusManager.setFocused(state === "active")
+    )
+    const stops = [
+      () => queryClient.unmount(),
+      () => appState.remove(),
+      ruleFiles.subscribe(rereadStored),
+      billing.onRenewal(onReceipt),
+      notifications.onTap(() => router.navigate("/alerts")),
+      watchConnection(retryServer),
+    ]
+    return () => stops.forEach((stop) => stop())
+  }, [onReceipt, router])
+}
+
+function retryServer(connected: boolean) {
+  if (!connected) return
+  void queryClient.refetchQueries(
+    { queryKey: ["server"], type: "active" },
+    { cancelRefetch: false }
+  )
+}

@@ -1,0 +1,25 @@
+import { useQuery } from "@tanstack/react-query"
+import { refreshEntitlement } from "../services/plan/entitlement"
+import { readPlanState } from "../services/plan/plan-state"
+import { queryClient } from "./query-client"
+
+interface Options {
+  /** Milliseconds between repeats. */
+  refetchInterval?: number | false
+}
+
+/** The plan as stored on this phone. */
+export const usePlan = (options?: Options) =>
+  useQuery(
+    { queryKey: ["stored", "plan"], queryFn: readPlanState, ...options },
+    queryClient
+  )
+
+export const useHasFamily = () => usePlan().data?.plan === "family"
+
+/** Asks the server for the plan. */
+export const usePlanRefresh = (options?: Options & { refetchOnMount?: boolean }) =>
+  useQuery(
+    { queryKey: ["server", "plan"], queryFn: refreshEntitlement, ...options },
+    queryClient
+  )

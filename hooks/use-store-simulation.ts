@@ -1,0 +1,24 @@
+import { simulate, simulation } from "../services/billing/local-billing"
+import { readClipboard, writeClipboard } from "../services/clipboard"
+import type { BillingErrorKind } from "../types/billing"
+import { useStore } from "./use-store"
+import { useTask } from "./use-task"
+
+const EVENTS = {
+  renew: simulate.renewal,
+  approve: simulate.approval,
+  copy: async () => writeClipboard(await simulate.exportAccount()),
+  paste: async () => simulate.importAccount(await readClipboard()),
+}
+
+/** The controls of the local billing service. */
+export function useStoreSimulation() {
+  const { error, awaitingApproval } = useStore(simulation)
+  return {
+    error,
+    chooseError: (error: BillingErrorKind | null) =>
+      simulation.trigger.errorChosen({ error }),
+    canApprove: awaitingApproval !== null,
+    event: useTask((name: keyof typeof EVENTS) => EVENTS[name]()),
+  }
+}

@@ -1,0 +1,44 @@
+import { z } from "zod"
+import { inTransaction, readRow, writeRow } from "../database/rows"
+import { numberBatches } from "./number-batches"
+
+export const readLabelList = () =>
+  readRow(
+    z.object({ version: z.int(), updatedAt: z.iso.datetime(), count: z.int() }),
+    "SELECT *, (SELECT count(*) FROM call_labels) AS count FROM call_label_list"
+  )
+
+export const deleteLabels = () =>
+  inTransaction((database) =>
+    database.execAsync("DELETE FROM call_label_list; DELETE FROM reported_numbers")
+  )
+
+/** In batches, so that other reads get their turn. The list shows only once it is whole. */
+export async function writeLabels(version: number, numbers: Uint8Array) {
+  await deleteLabels()
+  for (const batch of numberBatches(numbers)) {
+    await inTransaction((database) =>
+      database.runAsync(
+        "INSERT INTO reported_numbers SELECT value FROM json_each(?)",
+        batch
+      )
+    )
+  }
+  const updatedAt = new Date().toISOString()
+  await writeRow("call_label_list", { id: 1, version, label: "reportedScam", updatedAt })
+}
+
+const directorySchema = z.object({
+  /** Names the numbers and their wording. Null for none. */
+  contents: z.string().nullable(),
+  outcome: z.enum(["loaded", "disabled", "busy", "too-many", "failed"]),
+})
+type DirectoryRecord = z.infer<typeof directorySchema>
+
+export async function readDirectory(): Promise<DirectoryRecord> {
+  const row = await readRow(directorySchema, "SELECT * FROM call_directory")
+  return row ?? { contents: null, outcome: "loaded" }
+}
+
+export const writeDirectory = (record: DirectoryRecord) =>
+  writeRow("call_directory", { id: 1, ...record })

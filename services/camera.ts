@@ -1,0 +1,4 @@
+import { Camera } from "expo-camera"
+
+export const askForCamera = async () =>
+  (await Camera.requestCameraPermissionsAsync()).granted

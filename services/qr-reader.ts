@@ -1,0 +1,2 @@
+/** iOS reads QR codes by itself. */
+export async function prepareQrReader() {}

@@ -1,0 +1,87 @@
+import type { Tier } from "../../engine"
+import { isProblem, Problem } from "../../types/problem"
+import { oneAtATime } from "../../utils/one-at-a-time"
+import { backend } from "../api/backend"
+import { downloadRuleFile } from "../api/download"
+import { appVersion } from "../app-version"
+import { isOnMobileData } from "../network"
+import { planAt, readEntitlement } from "../plan/entitlement-records"
+import { ruleFiles, sha256Hex, type RulesInUse } from "../rule-files"
+import { isCheckDue } from "./update-policy"
+import {
+  deleteRuleSet,
+  readCheck,
+  readRuleSet,
+  writeCheck,
+  writeRuleSet,
+} from "./update-records"
+import { verifyDownload } from "./verify-download"
+
+export type UpdateOutcome = "installed" | "current" | "not-due"
+
+interface UpdateOptions {
+  wifiOnly: boolean
+  /** Asks the server even if no check is due. */
+  force?: boolean
+}
+
+const inTurn = oneAtATime()
+
+/**
+ * Puts the plan's rules in use, which needs no network, and then fetches newer ones if
+ * a check is due. Whatever it rejects with, the filter keeps working.
+ */
+export function updateRules({ wifiOnly, force }: UpdateOptions): Promise<UpdateOutcome> {
+  return inTurn(async () => {
+    const tier = await switchToPlanRules()
+    const rules = await ruleFiles.load()
+    const check = { at: new Date(), tier, appVersion: appVersion() }
+    const lacksTier = rules.filter.header.tier !== tier
+    if (!force && !lacksTier && !isCheckDue(await readCheck("succeeded"), check)) {
+      return "not-due"
+    }
+    if (wifiOnly && (await isOnMobileData())) throw new Problem("waitingForWifi")
+
+    try {
+      const outcome = await installOffered(tier, rules)
+      await writeCheck("succeeded", check)
+      return outcome
+    } catch (error) {
+      if (isProblem(error, "needsAppUpdate")) await writeCheck("needs-app-update", check)
+      throw error
+    }
+  })
+}
+
+async function switchToPlanRules(): Promise<Tier> {
+  const entitlement = await readEntitlement()
+  const plan = planAt(entitlement, new Date())
+  const hasFamilyFile = (await readRuleSet("family")) !== null
+  // Only the server's word deletes the Family rules. The phone's clock sets them aside.
+  if (hasFamilyFile && entitlement?.plan === "free") {
+    await ruleFiles.discard("family")
+    await deleteRuleSet("family")
+  }
+  await ruleFiles.switchTo(hasFamilyFile ? plan : "free")
+  return plan
+}
+
+async function installOffered(tier: Tier, rules: RulesInUse): Promise<UpdateOutcome> {
+  const manifest = await backend.manifest(tier)
+  const inUse = rules.filter.header
+  if (inUse.tier === tier && manifest.version <= inUse.version) {
+    // An app can ship ahead of its server, but a server never goes back on a download.
+    if (manifest.version < inUse.version && rules.source === "download") {
+      throw new Problem("rulesRefused", `Version ${manifest.version} is older`)
+    }
+    return "current"
+  }
+
+  const packed = await downloadRuleFile(manifest)
+  const { bytes, ruleCount } = await verifyDownload(packed, manifest, sha256Hex)
+  await ruleFiles.install(bytes)
+  const { version, sha256, publishedAt } = manifest
+  const downloadedAt = new Date().toISOString()
+  await writeRuleSet({ version, tier, downloadedAt, publishedAt, sha256, ruleCount })
+  return "installed"
+}
