@@ -1,0 +1,26 @@
+import type { ReleaseRow } from "../database/schema"
+import type { ScreenedList } from "../lists/skipped"
+
+const EXAMPLE_LENGTH = 100
+
+const count = (number: number) => number.toLocaleString("en-US")
+
+/** A list's lines are strangers' text, and must not drive the terminal. */
+const printable = (text: string) => text.slice(0, EXAMPLE_LENGTH).replace(/\p{C}/gu, "?")
+
+export function describeList(title: string, { taken, skipped }: ScreenedList): string {
+  const reasons = [...skipped.reasons].sort(([, a], [, b]) => b.count - a.count)
+  const lines = reasons.flatMap(([reason, tally]) => [
+    `  skipped ${count(tally.count)}: ${reason}`,
+    ...tally.examples.map((example) => `      ${printable(example)}`),
+  ])
+  return [`${title}: took ${count(taken.length)}`, ...lines].join("\n")
+}
+
+export function describeRelease(release: ReleaseRow): string {
+  const { tier, version, sourcesVersion, domainCount, numberCount, note } = release
+  return (
+    `${tier} ${version} (${note}): rules ${sourcesVersion}, ` +
+    `${count(domainCount)} domains, ${count(numberCount)} numbers`
+  )
+}

@@ -1,0 +1,73 @@
+import type { FastifyRequest } from "fastify"
+import { z } from "zod"
+import {
+  manifestQuerySchema,
+  ruleFilePath,
+  ruleVersionSchema,
+  type Manifest,
+} from "../../contract"
+import { RULE_FORMAT, type Tier } from "../../engine"
+import type { Backend } from "../backend"
+import type { ReleaseRow } from "../database/schema"
+import { requirePlan } from "../plans/entitlement"
+import { Refusal } from "../refusal"
+import { findLatestRelease, findRelease, readGzippedRules } from "../releases/releases"
+import type { Api } from "./api"
+import { CACHE_CONTROL } from "./cache-control"
+import { installOf } from "./caller"
+import { shareRead } from "./share-read"
+
+const MANIFEST_PATH = "/rules/manifest"
+
+const fileParamsSchema = z.object({ version: z.coerce.number().pipe(ruleVersionSchema) })
+
+export function isFreeManifestCall({ url, query }: FastifyRequest): boolean {
+  return (
+    url.startsWith(`${MANIFEST_PATH}?`) && (query as { tier?: string }).tier === "free"
+  )
+}
+
+export function addRuleRoutes(api: Api, backend: Backend) {
+  const latestRelease = {
+    free: shareRead(() => findLatestRelease(backend.db, "free", RULE_FORMAT)),
+    family: shareRead(() => findLatestRelease(backend.db, "family", RULE_FORMAT)),
+  }
+
+  api.get(
+    MANIFEST_PATH,
+    { schema: { querystring: manifestQuerySchema } },
+    async (request, reply): Promise<Manifest> => {
+      const { tier, format = RULE_FORMAT } = request.query
+      // An old format's last release is not offered: its app would never learn to update.
+      if (format !== RULE_FORMAT) throw new Refusal("format_not_served")
+      if (tier === "family") await requirePlan(backend, installOf(request))
+
+      const release = await latestRelease[tier]()
+      if (!release) throw new Refusal("unavailable")
+      if (tier === "free") reply.header("cache-control", CACHE_CONTROL.freeManifest)
+      const { version, sha256, publishedAt } = release
+      return { version, tier, sha256, publishedAt, url: ruleFilePath(version) }
+    }
+  )
+
+  // Nearly every download is of a tier's latest file, which runs to megabytes.
+  const lastServed: Partial<Record<Tier, { sha256: string; file: Buffer }>> = {}
+  async function fileOf({ tier, version, sha256 }: ReleaseRow) {
+    if (lastServed[tier]?.sha256 !== sha256) {
+      lastServed[tier] = { sha256, file: await readGzippedRules(backend.db, version) }
+    }
+    return lastServed[tier].file
+  }
+
+  api.get(
+    "/rules/:version",
+    { schema: { params: fileParamsSchema } },
+    async (request, reply) => {
+      const release = await findRelease(backend.db, request.params.version)
+      if (!release) throw new Refusal("not_found")
+      if (release.tier === "family") await requirePlan(backend, installOf(request))
+      else reply.header("cache-control", CACHE_CONTROL.freeRuleFile)
+      return reply.type("application/gzip").send(await fileOf(release))
+    }
+  )
+}

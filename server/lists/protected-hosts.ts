@@ -1,0 +1,50 @@
+import { getDomain } from "tldts"
+import type { RuleSources } from "../../compiler"
+
+const SHARED_HOST = "a shared host"
+const POPULAR = "a popular domain"
+
+function* parentsOf(host: string) {
+  for (let dot = host.indexOf("."); dot >= 0; dot = host.indexOf(".", dot + 1)) {
+    yield host.slice(dot + 1)
+  }
+}
+
+/**
+ * Gives the reason why a host must never be listed, if there is one.
+ *
+ * Listing a host junks its subdomains too, so protection reaches up as well as down:
+ * `docs.google.com` protects `google.com`, which protects `mail.google.com`. It stops at a
+ * shared host or a public suffix: `weebly.com` is protected, and `scam.weebly.com` is not.
+ */
+export function protectHosts({ hosts, organisations }: RuleSources, popular: string[]) {
+  const reasons = new Map<string, string>()
+  const protect = (list: string[], reason: string) =>
+    list.forEach((host) => reasons.set(host, reason))
+  // Of two reasons for one host, the later stands.
+  protect(popular, POPULAR)
+  protect(hosts.knownServices, "a known service")
+  protect(
+    organisations.flatMap(({ domains }) => domains),
+    "an organisation's own domain"
+  )
+  protect(hosts.chatHosts, "a chat service")
+  protect(hosts.shorteners, "a shortener")
+  protect(hosts.sharedHosts, SHARED_HOST)
+
+  const parents = new Set([...reasons.keys()].flatMap((host) => [...parentsOf(host)]))
+
+  return (host: string): string | undefined => {
+    const site = getDomain(host, { allowPrivateDomains: true, extractHostname: false })
+    if (!site) return "a public suffix"
+    if (reasons.has(host)) return reasons.get(host)
+    if (parents.has(host)) return "the parent of a protected host"
+
+    for (const parent of parentsOf(host)) {
+      const reason = reasons.get(parent)
+      if (reason === SHARED_HOST) return undefined
+      const isPublicSuffix = parent.length < site.length
+      if (reason && !(reason === POPULAR && isPublicSuffix)) return `under ${reason}`
+    }
+  }
+}

@@ -1,0 +1,49 @@
+import { FREE_STATUS, isPlanInForce, type EntitlementStatus } from "../../contract"
+import type { Backend } from "../backend"
+import type { FamilyRow, InstallHash, MemberRow } from "../database/schema"
+import { Refusal } from "../refusal"
+import { findHeldFamily, findJoinedFamily, listMembers } from "./families"
+import { withRenewal } from "./renewal"
+
+type Standing =
+  | { role: "holder"; family: FamilyRow }
+  | { role: "member"; family: FamilyRow & Pick<MemberRow, "deviceId" | "joinedWithCode"> }
+  | { role: "free"; expiredAt: string | null }
+
+/** A phone's own plan comes before one that it has joined. */
+async function findStanding(backend: Backend, install: InstallHash): Promise<Standing> {
+  const held = await withRenewal(backend, await findHeldFamily(backend.db, install))
+  if (held && isPlanInForce(held.expiresAt, backend.now())) {
+    return { role: "holder", family: held }
+  }
+  const joined = await withRenewal(backend, await findJoinedFamily(backend.db, install))
+  if (joined && isPlanInForce(joined.expiresAt, backend.now())) {
+    return { role: "member", family: joined }
+  }
+  return { role: "free", expiredAt: (held ?? joined)?.expiresAt ?? null }
+}
+
+export async function requirePlan(backend: Backend, install: InstallHash) {
+  const standing = await findStanding(backend, install)
+  if (standing.role === "free") throw new Refusal("plan_required")
+  return standing
+}
+
+export async function readStatus(
+  backend: Backend,
+  install: InstallHash
+): Promise<EntitlementStatus> {
+  const standing = await findStanding(backend, install)
+  if (standing.role === "free") return { ...FREE_STATUS, expiresAt: standing.expiredAt }
+
+  const { id, period, expiresAt, code } = standing.family
+  const plan = { plan: "family", period, expiresAt } as const
+  if (standing.role === "holder") {
+    const members = await listMembers(backend.db, id)
+    return { ...plan, source: "purchase", familyCode: code, members, deviceId: null }
+  }
+  // A new code is how the holder shuts someone out, so members are not told it.
+  const { deviceId, joinedWithCode } = standing.family
+  const familyCode = joinedWithCode === code ? code : null
+  return { ...plan, source: "shared", familyCode, members: [], deviceId }
+}

@@ -1,0 +1,60 @@
+import type { Receipt } from "../../contract"
+import type { Database, InstallHash } from "../database/schema"
+import type { Purchase } from "./receipt-verifier"
+
+export function findHeldFamily(db: Database, install: InstallHash) {
+  return db
+    .selectFrom("holders")
+    .innerJoin("families", "families.id", "holders.familyId")
+    .selectAll("families")
+    .where("installHash", "=", install)
+    .executeTakeFirst()
+}
+
+/** The family that an install has joined, with its seat there. */
+export function findJoinedFamily(db: Database, install: InstallHash) {
+  return db
+    .selectFrom("members")
+    .innerJoin("families", "families.id", "members.familyId")
+    .selectAll("families")
+    .select(["deviceId", "joinedWithCode"])
+    .where("installHash", "=", install)
+    .executeTakeFirst()
+}
+
+export function findFamilyByCode(db: Database, code: string) {
+  return db.selectFrom("families").selectAll().where("code", "=", code).executeTakeFirst()
+}
+
+export function listMembers(db: Database, familyId: string) {
+  return db
+    .selectFrom("members")
+    .select(["deviceId", "nickname", "joinedAt"])
+    .where("familyId", "=", familyId)
+    .orderBy("joinedAt")
+    .orderBy("deviceId")
+    .execute()
+}
+
+/** The columns of a family that a purchase sets. */
+export function planOf(purchase: Purchase, receipt: Receipt) {
+  return {
+    period: purchase.period,
+    expiresAt: purchase.expiresAt.toISOString(),
+    receipt: JSON.stringify(receipt),
+  }
+}
+
+/** Changes nothing unless the plan gets longer, so a late receipt does no harm. */
+export async function extendPlan(
+  db: Database,
+  familyId: string,
+  plan: ReturnType<typeof planOf>
+) {
+  await db
+    .updateTable("families")
+    .set({ ...plan, renewalCheckedAt: null })
+    .where("id", "=", familyId)
+    .where("expiresAt", "<", plan.expiresAt)
+    .execute()
+}

@@ -1,0 +1,20 @@
+import path from "node:path"
+import { compileRules, readRuleSources, type RuleSources } from "../../compiler"
+import { openFilter, type Filter } from "../../engine"
+import { sha256 } from "../sha256"
+
+const RULES_DIRECTORY = path.join(__dirname, "../../rules")
+
+/** Rule sources with no list added. By default, the rules that the app ships with. */
+export interface BaseRules {
+  sources: RuleSources
+  filter: Filter
+  /** Tells one set of sources from another, even if an edit left their version alone. */
+  digest: string
+}
+
+export function readBaseRules(directory = RULES_DIRECTORY): BaseRules {
+  const sources = readRuleSources(directory)
+  const bytes = compileRules(sources)
+  return { sources, filter: openFilter(bytes), digest: sha256(bytes) }
+}

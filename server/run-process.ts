@@ -1,0 +1,23 @@
+import { RuleSourceError } from "../compiler"
+import { isStorageFailure } from "./database/storage-failure"
+import { OperatorError } from "./operator-error"
+
+/** One plain message for a fault that the operator can mend, and the stack for a bug. */
+export function reportFailure(error: Error) {
+  if (error instanceof OperatorError || error instanceof RuleSourceError) {
+    console.error(error.message)
+  } else if (isStorageFailure(error)) {
+    console.error(`The database is down or full: ${error.message}`)
+  } else {
+    console.error(error)
+  }
+  process.exitCode = 1
+}
+
+export function closeOnSignal(close: () => Promise<void>) {
+  // Under npm, Ctrl-C arrives twice: from the terminal, and passed on by npm.
+  let closing: Promise<void> | undefined
+  for (const signal of ["SIGINT", "SIGTERM"]) {
+    process.on(signal, () => (closing ??= close().catch(reportFailure)))
+  }
+}

@@ -1,0 +1,66 @@
+import { TIERS } from "../engine"
+import type { Backend } from "./backend"
+import { openDatabase } from "./database/open-database"
+import type { Api } from "./http/api"
+import { buildApi } from "./http/build-api"
+import { explainListenError } from "./listen-error"
+import { createLocalVerifier } from "./plans/receipt-verifier"
+import { readBaseRules } from "./releases/base-rules"
+import { publishBundledRules } from "./releases/publish-bundled"
+import type { Settings } from "./settings"
+import { startUpkeep } from "./upkeep"
+
+/** How long calls under way get to finish at shutdown. */
+const SHUTDOWN_MS = 8000
+
+export interface ServerOptions {
+  now?: () => Date
+  /** Adds routes of the caller's own on the same origin. */
+  extend?: (api: Api) => Promise<void>
+}
+
+export interface RunningServer {
+  url: string
+  backend: Backend
+  close(): Promise<void>
+}
+
+export async function startServer(
+  settings: Settings,
+  { now = () => new Date(), extend }: ServerOptions = {}
+): Promise<RunningServer> {
+  const rules = readBaseRules()
+  const db = await openDatabase(settings)
+  const backend = {
+    db,
+    now,
+    verifier: createLocalVerifier(settings.ALLOW_LOCAL_PURCHASES),
+  }
+  const api = await buildApi(backend, settings)
+
+  try {
+    if (settings.ALLOW_LOCAL_PURCHASES) {
+      api.log.warn("ALLOW_LOCAL_PURCHASES is on: any caller can have Family for nothing")
+    }
+    for (const tier of TIERS) await publishBundledRules(backend, tier, rules, api.log)
+    await extend?.(api)
+    await api.listen({ host: settings.HOST, port: settings.PORT }).catch((error) => {
+      throw explainListenError(error, settings)
+    })
+  } catch (error) {
+    await db.destroy()
+    throw error
+  }
+
+  const stopUpkeep = startUpkeep(backend, api.log)
+  return {
+    url: api.listeningOrigin,
+    backend,
+    async close() {
+      const deadline = setTimeout(() => api.server.closeAllConnections(), SHUTDOWN_MS)
+      await Promise.all([api.close(), stopUpkeep()])
+      clearTimeout(deadline)
+      await db.destroy()
+    },
+  }
+}
