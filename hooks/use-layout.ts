@@ -1,3 +1,4 @@
+import { useWindowDimensions } from "react-native"
 import {
   LARGE_TEXT_SCALE,
   MAX_FONT_SIZE,
@@ -7,9 +8,17 @@ import {
 } from "../constants/tokens"
 import { useTextScale } from "./use-text-scale"
 
+const NARROW_SCREEN = 360
+const SHORT_SCREEN = 700
+
 export function useLayout() {
   const largeText = useTextScale() >= LARGE_TEXT_SCALE
-  return { largeText, gutter: largeText ? SPACE.md : SPACE.lg }
+  const { width, height } = useWindowDimensions()
+  return {
+    largeText,
+    cramped: largeText || height < SHORT_SCREEN,
+    gutter: largeText || width < NARROW_SCREEN ? SPACE.md : SPACE.lg,
+  }
 }
 
 /** Follows the phone's text size upwards only: ours is already the least that we allow. */

@@ -2,6 +2,7 @@ import { createStore } from "@xstate/store"
 import { readSettings, writeSettings } from "../services/database/settings-table"
 import { deviceLanguage, deviceRegion } from "../services/device-locale"
 import { i18n } from "../services/i18n"
+import type { LoadStatus } from "../types/load-status"
 import type { Settings } from "../types/settings"
 
 const defaults: Settings = {
@@ -14,7 +15,7 @@ const defaults: Settings = {
 
 /** Until the status is "ready" the settings are the phone's, so the guide always opens. */
 export const settingsStore = createStore({
-  context: { status: "loading" as "loading" | "ready" | "failed", settings: defaults },
+  context: { status: "loading" as LoadStatus, settings: defaults },
   on: {
     loaded: (_context, { settings }: { settings: Settings }) => ({
       status: "ready" as const,

@@ -22,6 +22,8 @@ interface Props {
   disabled?: boolean
   /** For when the label alone is ambiguous, as "Remove" is in a list. */
   accessibilityLabel?: string
+  /** For a button that stays in view, and so cannot grow without end. */
+  maxTextSize?: number
   style?: StyleProp<ViewStyle>
 }
 
@@ -33,6 +35,7 @@ export function Button({
   busy = false,
   disabled = false,
   accessibilityLabel,
+  maxTextSize,
   style,
   onPress,
 }: Props) {
@@ -55,7 +58,7 @@ export function Button({
     >
       {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
       {icon && !busy && !largeText && <Icon icon={icon} color={ink} size="small" />}
-      <Text variant="label" color={ink} centered>
+      <Text variant="label" color={ink} centered maxSize={maxTextSize}>
         {label}
       </Text>
     </Touchable>

@@ -2,6 +2,7 @@ import { Text as NativeText, type TextProps } from "react-native"
 import type { Colors, TextVariant } from "../../constants/tokens"
 import { useColors } from "../../hooks/use-colors"
 import { useTextStyle } from "../../hooks/use-layout"
+import { useSettings } from "../../hooks/use-settings"
 
 interface Props extends TextProps {
   variant?: TextVariant
@@ -23,10 +24,12 @@ export function Text({
 }: Props) {
   const colors = useColors()
   const type = useTextStyle(variant, maxSize)
+  const { language } = useSettings()
   const level = HEADING_LEVELS[variant]
   return (
     <NativeText
       allowFontScaling={false}
+      accessibilityLanguage={language}
       {...(level && { role: "heading", "aria-level": level })}
       style={[
         type,

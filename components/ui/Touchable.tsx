@@ -5,6 +5,7 @@ import {
   type ViewStyle,
 } from "react-native"
 import { MIN_TARGET, PRESSED_OPACITY } from "../../constants/tokens"
+import { useSettings } from "../../hooks/use-settings"
 
 interface Props extends PressableProps {
   style?: StyleProp<ViewStyle>
@@ -12,9 +13,11 @@ interface Props extends PressableProps {
 
 /** The base of all that can be tapped: large enough for a thumb, and dims when pressed. */
 export function Touchable({ style, ...props }: Props) {
+  const { language } = useSettings()
   return (
     <Pressable
       role="button"
+      accessibilityLanguage={language}
       style={({ pressed }) => [
         { minHeight: MIN_TARGET, minWidth: MIN_TARGET },
         style,

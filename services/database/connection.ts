@@ -1,9 +1,10 @@
 import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite"
+import { oneAtATime } from "../../utils/one-at-a-time"
 import { migrate } from "./migrations"
 
 let database: SQLiteDatabase | undefined
 let migrated = false
-let lastTask: Promise<unknown> = Promise.resolve()
+const inTurn = oneAtATime()
 
 async function open() {
   database ??= await openDatabaseAsync("sms-scam-filter.db")
@@ -18,7 +19,5 @@ async function open() {
  * A failed opening is tried again by the next task.
  */
 export function withDatabase<T>(task: (database: SQLiteDatabase) => Promise<T>) {
-  const result = lastTask.then(open).then(task)
-  lastTask = result.catch(() => undefined)
-  return result
+  return inTurn(async () => task(await open()))
 }

@@ -28,10 +28,11 @@ export function readSettings(defaults: Settings): Promise<Settings> {
 /** Touches only the given fields, so that it cannot overwrite what was never read. */
 export async function writeSettings(changes: Partial<Settings>) {
   const columns = COLUMNS.filter((column) => changes[column] !== undefined)
-  await withDatabase((database) =>
+  const result = await withDatabase((database) =>
     database.runAsync(
       `UPDATE settings SET ${columns.map((column) => `${column} = ?`).join()}`,
       columns.map((column) => changes[column] ?? null)
     )
   )
+  if (result.changes === 0) throw new Error("The settings have not been read yet")
 }

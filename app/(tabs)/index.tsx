@@ -1,0 +1,75 @@
+import { useRouter } from "expo-router"
+import LifeBuoy from "lucide-react-native/icons/life-buoy"
+import MessageSquareText from "lucide-react-native/icons/message-square-text"
+import UserPlus from "lucide-react-native/icons/user-plus"
+import { useTranslation } from "react-i18next"
+import { StyleSheet, View } from "react-native"
+import { LatestAlertCard } from "../../components/alerts/LatestAlertCard"
+import { PlanBadge } from "../../components/family/PlanBadge"
+import { FilteredTextsLink } from "../../components/home/FilteredTextsLink"
+import { GuideButton } from "../../components/home/GuideButton"
+import { StatusCard } from "../../components/home/StatusCard"
+import { StorageProblem } from "../../components/shell/StorageProblem"
+import { Group } from "../../components/ui/Group"
+import { LinkRow } from "../../components/ui/LinkRow"
+import { Screen } from "../../components/ui/Screen"
+import { Text } from "../../components/ui/Text"
+import { SPACE } from "../../constants/tokens"
+import { useContacts } from "../../hooks/use-contacts"
+import { useLayout } from "../../hooks/use-layout"
+
+export default function HomeScreen() {
+  const { t } = useTranslation()
+  const router = useRouter()
+  const { status, contacts } = useContacts()
+  // Where the status card would fill the screen, the guide must not hide beneath it.
+  const guideFirst = useLayout().cramped
+
+  return (
+    <Screen tab>
+      <View style={styles.heading}>
+        <Text variant="title">{t("tabs.home")}</Text>
+        <View>
+          <PlanBadge />
+        </View>
+      </View>
+      <Group>
+        {guideFirst && <GuideButton />}
+        <StorageProblem />
+        <StatusCard />
+        {!guideFirst && <GuideButton />}
+        <LinkRow
+          icon={MessageSquareText}
+          label={t("check.title")}
+          hint={t("home.checkHint")}
+          onPress={() => router.navigate("/check")}
+        />
+        {status === "ready" && contacts.length === 0 && (
+          <LinkRow
+            icon={UserPlus}
+            label={t("home.invite.title")}
+            hint={t("home.invite.body")}
+            onPress={() => router.navigate("/contact")}
+          />
+        )}
+        <LatestAlertCard />
+        <FilteredTextsLink />
+        <LinkRow
+          icon={LifeBuoy}
+          label={t("help.title")}
+          onPress={() => router.navigate("/help")}
+        />
+      </Group>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACE.sm,
+  },
+})

@@ -1,0 +1,39 @@
+import Database from "lucide-react-native/icons/database"
+import Send from "lucide-react-native/icons/send"
+import Smartphone from "lucide-react-native/icons/smartphone"
+import { useTranslation } from "react-i18next"
+import { Bullet } from "../components/ui/Bullet"
+import { Card } from "../components/ui/Card"
+import { Group } from "../components/ui/Group"
+import { Screen } from "../components/ui/Screen"
+import { Text } from "../components/ui/Text"
+import { useAppVersion } from "../hooks/use-app-version"
+
+const STATEMENT = [
+  { part: "stays", icon: Smartphone },
+  { part: "sent", icon: Send },
+  { part: "kept", icon: Database },
+] as const
+
+export default function AboutScreen() {
+  const { t } = useTranslation()
+  const version = useAppVersion()
+  return (
+    <Screen title={t("about.title")}>
+      <Group gap="xs">
+        <Text variant="label">{t("app.name")}</Text>
+        <Text color="muted">{t("about.version", { version })}</Text>
+      </Group>
+      {STATEMENT.map(({ part, icon }) => {
+        const { title, ...points } = t(`about.${part}`, { returnObjects: true })
+        return (
+          <Card key={part} icon={icon} title={title}>
+            {Object.entries<string>(points).map(([key, text]) => (
+              <Bullet key={key} text={text} />
+            ))}
+          </Card>
+        )
+      })}
+    </Screen>
+  )
+}

@@ -1,0 +1,33 @@
+import { useRouter } from "expo-router"
+import UserPlus from "lucide-react-native/icons/user-plus"
+import { useTranslation } from "react-i18next"
+import { TrustedCalls } from "../components/contacts/TrustedCalls"
+import { StorageProblem } from "../components/shell/StorageProblem"
+import { Button } from "../components/ui/Button"
+import { Group } from "../components/ui/Group"
+import { Screen } from "../components/ui/Screen"
+import { Text } from "../components/ui/Text"
+import { useContacts } from "../hooks/use-contacts"
+
+export default function ContactsScreen() {
+  const { t } = useTranslation()
+  const router = useRouter()
+  const { status, contacts } = useContacts()
+  return (
+    <Screen title={t("contacts.title")}>
+      {status === "ready" ? (
+        <Group>
+          {contacts.length === 0 && <Text>{t("contacts.empty")}</Text>}
+          <TrustedCalls editable />
+          <Button
+            label={t("contacts.add")}
+            icon={UserPlus}
+            onPress={() => router.navigate("/contact")}
+          />
+        </Group>
+      ) : (
+        <StorageProblem />
+      )}
+    </Screen>
+  )
+}

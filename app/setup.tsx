@@ -1,0 +1,30 @@
+import { useRouter } from "expo-router"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { SetupQuestion } from "../components/setup/SetupQuestion"
+import { SetupSteps } from "../components/setup/SetupSteps"
+import { Button } from "../components/ui/Button"
+import { Screen } from "../components/ui/Screen"
+
+export default function SetupScreen() {
+  const { t } = useTranslation()
+  const router = useRouter()
+  const [asking, setAsking] = useState(false)
+  const goHome = () => router.dismissTo("/")
+
+  if (asking) return <SetupQuestion onBack={() => setAsking(false)} onAnswered={goHome} />
+  return (
+    <Screen
+      title={t("setup.title")}
+      header={router.canGoBack() ? undefined : null}
+      footer={
+        <>
+          <Button label={t("setup.checkAgain")} onPress={() => setAsking(true)} />
+          <Button label={t("setup.skip")} variant="plain" onPress={goHome} />
+        </>
+      }
+    >
+      <SetupSteps />
+    </Screen>
+  )
+}

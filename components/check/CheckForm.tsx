@@ -1,0 +1,72 @@
+import ClipboardPaste from "lucide-react-native/icons/clipboard-paste"
+import { useTranslation } from "react-i18next"
+import { StyleSheet } from "react-native"
+import type { MessageCheck } from "../../hooks/use-message-check"
+import { Button } from "../ui/Button"
+import { Field } from "../ui/Field"
+import { Group } from "../ui/Group"
+import { LeaveGuard } from "../ui/LeaveGuard"
+import { Notice } from "../ui/Notice"
+import { Screen } from "../ui/Screen"
+import { Text } from "../ui/Text"
+import { CutNotice } from "./CutNotice"
+
+const MAX_SENDER_LENGTH = 254
+
+// So that the keyboard neither rewrites the message nor learns its words.
+const VERBATIM = {
+  autoCapitalize: "none",
+  autoComplete: "off",
+  autoCorrect: false,
+  spellCheck: false,
+} as const
+
+export function CheckForm({ message }: { message: MessageCheck }) {
+  const { t } = useTranslation()
+  const { text, sender, problem, check } = message
+  return (
+    <Screen title={t("check.title")}>
+      <LeaveGuard active={Boolean(text.trim() || sender.trim())} />
+      <Group>
+        <Field
+          {...VERBATIM}
+          multiline
+          label={t("check.text")}
+          hint={t("check.textHint")}
+          error={problem && t(`check.errors.${problem}`)}
+          value={text}
+          onChangeText={message.setText}
+          style={styles.message}
+        />
+        {message.cut && <CutNotice />}
+        <Button
+          label={t("check.paste")}
+          variant="secondary"
+          icon={ClipboardPaste}
+          onPress={message.paste}
+        />
+      </Group>
+      <Field
+        {...VERBATIM}
+        label={t("check.sender")}
+        hint={t("check.senderHint")}
+        value={sender}
+        maxLength={MAX_SENDER_LENGTH}
+        returnKeyType="go"
+        onChangeText={message.setSender}
+        onSubmitEditing={() => void check.run()}
+      />
+      <Group gap="sm">
+        {check.failed && <Notice tone="danger" message={t("check.errors.rules")} />}
+        <Button label={t("check.submit")} busy={check.busy} onPress={check.run} />
+        <Text variant="small" color="muted" centered>
+          {t("check.private")}
+        </Text>
+      </Group>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  message: { minHeight: 148, maxHeight: 260, textAlignVertical: "top" },
+})

@@ -1,0 +1,72 @@
+import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark"
+import OctagonAlert from "lucide-react-native/icons/octagon-alert"
+import TriangleAlert from "lucide-react-native/icons/triangle-alert"
+import { useTranslation } from "react-i18next"
+import { useAnnouncement } from "../../hooks/use-announcement"
+import type { MessageCheck } from "../../hooks/use-message-check"
+import type { Explanation } from "../../utils/explain-verdict"
+import { Bullet } from "../ui/Bullet"
+import { Button } from "../ui/Button"
+import { Card } from "../ui/Card"
+import { Group } from "../ui/Group"
+import { Screen } from "../ui/Screen"
+import { Text } from "../ui/Text"
+import { CutNotice } from "./CutNotice"
+import { MessageBubble } from "./MessageBubble"
+import { NextSteps } from "./NextSteps"
+
+// No green and no tick, which would say "safe" without the word.
+const LOOKS = {
+  scam: { tone: "danger", icon: OctagonAlert },
+  signs: { tone: "warning", icon: TriangleAlert },
+  none: { tone: undefined, icon: CircleQuestionMark },
+} as const
+
+interface Props {
+  message: MessageCheck
+  result: Explanation
+}
+
+export function CheckResult({ message, result: { outcome, findings, pieces } }: Props) {
+  const { t } = useTranslation()
+  const title = t(`check.outcomes.${outcome}.title`)
+  const sender = message.sender.trim()
+  useAnnouncement(title)
+
+  return (
+    <Screen>
+      <Card {...LOOKS[outcome]} title={title}>
+        <Text>{t(`check.outcomes.${outcome}.body`)}</Text>
+      </Card>
+      {message.cut && <CutNotice />}
+      <Group gap="sm">
+        <Text variant="heading">{t("check.message")}</Text>
+        {sender !== "" && <Text color="muted">{t("check.from", { sender })}</Text>}
+        <MessageBubble pieces={pieces} />
+        {pieces.some(({ marked }) => marked) && (
+          <Text variant="small" color="muted">
+            {t("check.marked")}
+          </Text>
+        )}
+      </Group>
+      {findings.length > 0 && (
+        <Group>
+          <Text variant="heading">{t("check.why")}</Text>
+          {findings.map(({ cause, quotes }) => (
+            <Bullet
+              key={cause}
+              text={t(`check.causes.${cause}`)}
+              note={quotes.map((words) => t("check.quote", { words })).join(", ")}
+            />
+          ))}
+        </Group>
+      )}
+      <NextSteps isScam={outcome === "scam"} />
+      <Button
+        label={t("check.another")}
+        variant="secondary"
+        onPress={message.startOver}
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,8 @@
+import { useTranslation } from "react-i18next"
+import { MAX_TEXT_LENGTH } from "../../engine"
+import { Notice } from "../ui/Notice"
+
+export function CutNotice() {
+  const { t } = useTranslation()
+  return <Notice tone="warning" message={t("check.cut", { length: MAX_TEXT_LENGTH })} />
+}

@@ -1,0 +1,67 @@
+import { useRouter } from "expo-router"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { HELP_LINES, type HelpLineGroup } from "../../constants/help-lines"
+import { useContacts } from "../../hooks/use-contacts"
+import { useSettings } from "../../hooks/use-settings"
+import type { Region } from "../../types/settings"
+import { CallButton } from "../contacts/CallButton"
+import { TrustedCalls } from "../contacts/TrustedCalls"
+import { RegionCard } from "../settings/RegionCard"
+import { StorageProblem } from "../shell/StorageProblem"
+import { Button } from "../ui/Button"
+import { Group } from "../ui/Group"
+import { Text } from "../ui/Text"
+
+function HelpLines({ region, group }: { region: Region | null; group: HelpLineGroup }) {
+  const { t } = useTranslation()
+  if (!region) return null
+  return (
+    <Group gap="sm">
+      <Text variant="heading">{t(`guide.groups.${group}`)}</Text>
+      {HELP_LINES[region][group].map(({ id, number }) => (
+        <CallButton
+          key={id}
+          name={t(`guide.lines.${id}.name`)}
+          number={number}
+          note={t(`guide.lines.${id}.note`)}
+          tone={group === "emergency" ? "danger" : "accent"}
+        />
+      ))}
+    </Group>
+  )
+}
+
+export function CallList() {
+  const { t } = useTranslation()
+  const router = useRouter()
+  const { status, contacts } = useContacts()
+  const saved = useSettings().region
+  // Her answer brings up the numbers even when the phone cannot store it.
+  const [picked, setPicked] = useState<Region | null>(null)
+  const region = saved ?? picked
+
+  return (
+    <>
+      {!region && <RegionCard onPick={setPicked} />}
+      <HelpLines region={region} group="emergency" />
+      <Group gap="sm">
+        <Text variant="heading">{t("contacts.title")}</Text>
+        <TrustedCalls />
+        {status === "ready" ? (
+          <Button
+            label={t(contacts.length > 0 ? "contacts.manage" : "contacts.add")}
+            variant={contacts.length > 0 ? "plain" : "secondary"}
+            onPress={() =>
+              router.navigate(contacts.length > 0 ? "/contacts" : "/contact")
+            }
+          />
+        ) : (
+          <StorageProblem />
+        )}
+      </Group>
+      <HelpLines region={region} group="advice" />
+      <HelpLines region={region} group="later" />
+    </>
+  )
+}

@@ -1,0 +1,64 @@
+import { useRouter } from "expo-router"
+import X from "lucide-react-native/icons/x"
+import { useTranslation } from "react-i18next"
+import { StyleSheet, View } from "react-native"
+import { HELP_LINES } from "../../constants/help-lines"
+import { SPACE, TYPE } from "../../constants/tokens"
+import { useDial } from "../../hooks/use-dial"
+import { useSettings } from "../../hooks/use-settings"
+import { GUIDE_STEPS } from "../../utils/guide-steps"
+import { BackButton } from "../ui/BackButton"
+import { Button } from "../ui/Button"
+import { Notice } from "../ui/Notice"
+import { Text } from "../ui/Text"
+
+/** Stays in view on every step, with the emergency number and "Who to call". */
+export function GuideHeader({ order }: { order: number }) {
+  const { t } = useTranslation()
+  const router = useRouter()
+  const { region } = useSettings()
+  const dial = useDial()
+  const number = region && HELP_LINES[region].emergency[0].number
+  const showCallList = () => router.navigate("/who-to-call")
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.row}>
+        <BackButton label={t("guide.close")} icon={X} />
+        <Text variant="tag" color="muted" maxSize={TYPE.heading.size}>
+          {t("common.stepOf", { number: order, total: GUIDE_STEPS.length })}
+        </Text>
+      </View>
+      <View style={styles.row}>
+        <Button
+          label={
+            number ? t("guide.callEmergency", { number }) : t("guide.emergencyNumber")
+          }
+          tone="danger"
+          maxTextSize={TYPE.heading.size}
+          style={styles.action}
+          onPress={number ? () => dial.run(number) : showCallList}
+        />
+        <Button
+          label={t("guide.sections.call")}
+          variant="secondary"
+          maxTextSize={TYPE.heading.size}
+          style={styles.action}
+          onPress={showCallList}
+        />
+      </View>
+      {dial.failed && <Notice tone="danger" message={t("call.failed", { number })} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.xs, paddingBottom: SPACE.md },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACE.sm,
+  },
+  action: { flex: 1, alignSelf: "stretch", paddingHorizontal: SPACE.xs },
+})

@@ -1,0 +1,34 @@
+import Copy from "lucide-react-native/icons/copy"
+import FlaskConical from "lucide-react-native/icons/flask-conical"
+import { useTranslation } from "react-i18next"
+import { TEST_TEXT } from "../../engine"
+import { useCopy } from "../../hooks/use-copy"
+import { useSettings } from "../../hooks/use-settings"
+import { useIosSteps } from "../../hooks/use-setup"
+import { MessageBubble } from "../check/MessageBubble"
+import { Button } from "../ui/Button"
+import { Card } from "../ui/Card"
+import { Notice } from "../ui/Notice"
+import { Text } from "../ui/Text"
+
+export function TestTextCard() {
+  const { t } = useTranslation()
+  const { labels } = useIosSteps()
+  const text = TEST_TEXT[useSettings().language]
+  const { copy, copied, failed } = useCopy(text)
+  return (
+    <Card icon={FlaskConical} title={t("help.test.title")}>
+      <Text>{t("help.test.body", labels)}</Text>
+      <MessageBubble pieces={[{ text, marked: false }]} />
+      <Button
+        label={t("help.test.copy")}
+        variant="secondary"
+        icon={Copy}
+        onPress={copy}
+      />
+      {copied && <Notice tone="success" message={t("help.test.copied")} />}
+      {failed && <Notice tone="danger" message={t("help.test.copyFailed")} />}
+      <Text>{t("help.test.who")}</Text>
+    </Card>
+  )
+}

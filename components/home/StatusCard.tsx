@@ -1,0 +1,64 @@
+import { useRouter } from "expo-router"
+import ClockAlert from "lucide-react-native/icons/clock-alert"
+import ShieldCheck from "lucide-react-native/icons/shield-check"
+import ShieldOff from "lucide-react-native/icons/shield-off"
+import { useTranslation } from "react-i18next"
+import { useFormatDate } from "../../hooks/use-format-date"
+import { useRuleStatus } from "../../hooks/use-rule-status"
+import { useFilterState } from "../../hooks/use-setup"
+import { Button } from "../ui/Button"
+import { Card } from "../ui/Card"
+import { Text } from "../ui/Text"
+import { UpdateRulesButton } from "../updates/UpdateRulesButton"
+
+export function StatusCard() {
+  const { t } = useTranslation()
+  const router = useRouter()
+  const formatDate = useFormatDate()
+  const filter = useFilterState()
+  const rules = useRuleStatus()
+  if (!filter) return null
+
+  const ruleFacts = rules && (
+    <>
+      {rules.state === "needs-app-update" && (
+        <Text variant="label">{t("home.needsAppUpdate")}</Text>
+      )}
+      <Text variant="small" color="muted">
+        {t("home.rules", { version: rules.version, date: formatDate(rules.updatedAt) })}
+      </Text>
+    </>
+  )
+
+  if (!filter.enabled) {
+    return (
+      <Card tone="warning" icon={ShieldOff} title={t("home.status.notEnabled.title")}>
+        <Text>{t(`home.status.notEnabled.${filter.reason}`)}</Text>
+        <Button
+          label={t("home.status.notEnabled.action")}
+          onPress={() => router.navigate("/setup")}
+        />
+        {ruleFacts}
+      </Card>
+    )
+  }
+
+  if (rules?.state === "outdated") {
+    return (
+      <Card tone="warning" icon={ClockAlert} title={t("home.status.outdated.title")}>
+        <Text>{t("home.status.outdated.body")}</Text>
+        <UpdateRulesButton />
+        {ruleFacts}
+      </Card>
+    )
+  }
+
+  return (
+    <Card tone="success" icon={ShieldCheck} title={t("home.status.protected.title")}>
+      <Text>
+        {t("home.status.protected.body", { date: formatDate(filter.confirmedAt) })}
+      </Text>
+      {ruleFacts}
+    </Card>
+  )
+}

@@ -1,0 +1,48 @@
+import Settings from "lucide-react-native/icons/settings"
+import { useTranslation } from "react-i18next"
+import { IS_PREVIEW } from "../../constants/preview"
+import { useIosSteps, useSetupActions } from "../../hooks/use-setup"
+import { Button } from "../ui/Button"
+import { Group } from "../ui/Group"
+import { Notice } from "../ui/Notice"
+import { NumberedStep } from "../ui/NumberedStep"
+import { Text } from "../ui/Text"
+import { PreviewVersionCard } from "./PreviewVersionCard"
+import { SettingsPicture } from "./SettingsPicture"
+
+export function SetupSteps() {
+  const { t } = useTranslation()
+  const { steps, labels } = useIosSteps()
+  const { openSystemSettings } = useSetupActions()
+  return (
+    <>
+      <Text>{t("setup.intro")}</Text>
+      {[...steps.approach, steps.pick].map((step, index) => (
+        <Group key={step.id} gap="lg">
+          {step === steps.pick && <Notice message={t("setup.promptWarning")} />}
+          <NumberedStep number={index + 1} text={t(`setup.steps.${step.id}`, labels)}>
+            {step.picture && <SettingsPicture picture={step.picture} />}
+          </NumberedStep>
+        </Group>
+      ))}
+      <Text variant="small" color="muted">
+        {t("setup.wordsMayDiffer")}
+      </Text>
+      {IS_PREVIEW ? (
+        <PreviewVersionCard />
+      ) : (
+        <Group gap="sm">
+          <Button
+            label={t("setup.openSettings")}
+            variant="secondary"
+            icon={Settings}
+            onPress={openSystemSettings}
+          />
+          <Text variant="small" color="muted">
+            {t("setup.openSettingsHint")}
+          </Text>
+        </Group>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,4 @@
+/** Only the web preview has one. */
+export function PreviewBanner() {
+  return null
+}

@@ -1,0 +1,28 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert"
+import { useTranslation } from "react-i18next"
+import { IS_PREVIEW } from "../../constants/preview"
+import { useAction } from "../../hooks/use-action"
+import { useStoredData } from "../../hooks/use-stored-data"
+import { Button } from "../ui/Button"
+import { Card } from "../ui/Card"
+import { Text } from "../ui/Text"
+
+/** Shows only while something stored cannot be read. */
+export function StorageProblem() {
+  const { t } = useTranslation()
+  const { failed, load } = useStoredData()
+  const retry = useAction(load)
+  if (!failed) return null
+  return (
+    <Card tone="warning" icon={CircleAlert} title={t("problem.storage.title")}>
+      <Text>{t("problem.storage.body")}</Text>
+      {IS_PREVIEW && <Text variant="small">{t("preview.otherTab")}</Text>}
+      <Button
+        label={t("common.retry")}
+        variant="secondary"
+        busy={retry.busy}
+        onPress={retry.run}
+      />
+    </Card>
+  )
+}

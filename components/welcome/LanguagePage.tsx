@@ -1,0 +1,42 @@
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { Image, StyleSheet } from "react-native"
+import { SPACE } from "../../constants/tokens"
+import { useSettings } from "../../hooks/use-settings"
+import { LanguageChoice } from "../settings/LanguageChoice"
+import { RegionCard } from "../settings/RegionCard"
+import { Button } from "../ui/Button"
+import { Group } from "../ui/Group"
+import { Screen } from "../ui/Screen"
+import { Text } from "../ui/Text"
+
+export function LanguagePage({ onContinue }: { onContinue: () => void }) {
+  const { t } = useTranslation()
+  // Stays once asked, so that the question does not vanish under her finger.
+  const [asksRegion] = useState(useSettings().region === null)
+  return (
+    <Screen
+      header={null}
+      footer={<Button label={t("welcome.continue")} onPress={onContinue} />}
+    >
+      <Image
+        aria-hidden
+        source={require("../../assets/splash-icon.png")}
+        style={styles.icon}
+      />
+      <Group gap="sm">
+        <Text variant="title">{t("welcome.title")}</Text>
+        <Text>{t("welcome.intro")}</Text>
+      </Group>
+      <Group>
+        <Text variant="heading">Language · Idioma</Text>
+        <LanguageChoice />
+      </Group>
+      {asksRegion && <RegionCard />}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  icon: { width: 88, height: 88, marginTop: SPACE.md },
+})

@@ -1,0 +1,106 @@
+import { TEST_TEXT } from "../engine"
+import { flow } from "./harness/flow"
+import { row, SCAM_TEXT } from "./tour"
+
+const SCAM = "This looks like a scam"
+
+async function check(phone, text) {
+  await phone.type("The message", text)
+  await phone.tap("Check this message")
+}
+
+flow("a scam is explained offline, and cannot be tapped", async ({ readyPhone }) => {
+  const phone = await readyPhone()
+  await phone.sees(/^Rules version/)
+  await phone.context.setOffline(true)
+  await phone.tap(row("Check a message"))
+  await phone.type("Who sent it (optional)", "+1 415 555 0199")
+  await check(phone, SCAM_TEXT.en)
+
+  await phone.sees(SCAM)
+  await phone.sees("From: +1 415 555 0199")
+  await phone.sees("What we noticed")
+  await phone.sees(/7726/)
+  const marks = await phone.page
+    .getByRole("main")
+    .locator("span")
+    .evaluateAll((all) =>
+      all
+        .filter((mark) => getComputedStyle(mark).textDecorationLine === "underline")
+        .map((mark) => mark.textContent)
+    )
+  expect(marks.join(" ")).toContain("usps.com-redelivery.example")
+  expect(await phone.page.getByRole("link").count()).toBe(0)
+
+  await phone.tap("Check another message")
+  await check(phone, SCAM_TEXT.es)
+  await phone.sees(SCAM)
+})
+
+flow("an ordinary text is never called safe", async ({ readyPhone }) => {
+  const phone = await readyPhone()
+  await phone.tap(row("Check a message"))
+  await check(phone, " \n ")
+  await phone.sees("Paste or type the message first.")
+  await check(phone, "Running late, see you at six")
+  await phone.sees("We found no known signs")
+  await phone.sees("If you have any doubt")
+  expect(await phone.words()).not.toMatch(/\bsafe/i)
+})
+
+flow("the checked text is not sent, logged or kept", async ({ readyPhone }) => {
+  const phone = await readyPhone()
+  const logs = []
+  phone.page.on("console", (message) => logs.push(message.text()))
+  await phone.tap(row("Check a message"))
+  await check(phone, `${SCAM_TEXT.en} zanzibar`)
+  await phone.sees(SCAM)
+  await phone.tap("Back")
+  await phone.tap(row("Check a message"))
+  expect(await phone.field("The message").inputValue()).toBe("")
+
+  const stored = await phone.context.storageState({ indexedDB: true })
+  // The database's files can be read only once the app has let go of them.
+  await phone.page.goto(`${phone.origin}/favicon.ico`)
+  const database = await phone.page.evaluate(async function read(folder?) {
+    folder ??= await navigator.storage.getDirectory()
+    let all = ""
+    for await (const entry of folder.values()) {
+      all +=
+        entry.kind === "file" ? await (await entry.getFile()).text() : await read(entry)
+    }
+    return all
+  })
+  expect(database).toContain("trusted_contacts")
+  expect(JSON.stringify([phone.requests, logs, stored, database])).not.toContain(
+    "zanzibar"
+  )
+})
+
+flow("the help page's test text is copied, pasted and caught", async ({ readyPhone }) => {
+  const phone = await readyPhone({ permissions: ["clipboard-read", "clipboard-write"] })
+  await phone.tap("Help with the filter")
+  await phone.sees(TEST_TEXT.en)
+  await phone.sees(/Offload Unused Apps/)
+  await phone.tap("Copy the test text")
+  await phone.sees("Copied.")
+  await phone.tap("Check a message")
+  await phone.tap("Paste")
+  await phone.field("The message").filter({ hasText: TEST_TEXT.en }).waitFor()
+  await phone.tap("Check this message")
+  await phone.sees(SCAM)
+})
+
+flow("a 10 MB paste is cut short, says so, and is judged", async ({ readyPhone }) => {
+  const phone = await readyPhone({ permissions: ["clipboard-read", "clipboard-write"] })
+  await phone.tap(row("Check a message"))
+  await phone.page.evaluate(
+    (scam) => navigator.clipboard.writeText(`${scam} ${"and so on ".repeat(1e6)}`),
+    TEST_TEXT.en
+  )
+  await phone.tap("Paste")
+  await phone.sees(/^This message is very long/)
+  await phone.tap("Check this message")
+  await phone.sees(SCAM)
+  expect((await phone.words()).length).toBeLessThan(3000)
+})

@@ -1,0 +1,3 @@
+import { appVersion } from "../services/app-version"
+
+export const useAppVersion = () => appVersion()

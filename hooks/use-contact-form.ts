@@ -1,0 +1,56 @@
+import { useState } from "react"
+import { deviceCountry } from "../services/device-locale"
+import { removeContact, saveContact } from "../stores/contacts-store"
+import type { ContactFields } from "../types/contact"
+import { reviewContact, type ContactProblems } from "../utils/contact-form"
+import { describePhone } from "../utils/phone-number"
+import { useAction } from "./use-action"
+import { useContacts } from "./use-contacts"
+import { useSettings } from "./use-settings"
+
+const REGION_COUNTRY = { US: "US", UK: "GB" }
+
+/** Edits the contact with this id, or adds one when there is none. */
+export function useContactForm(id: string | undefined) {
+  const { contacts } = useContacts()
+  const { region, language } = useSettings()
+  const [original] = useState(() => contacts.find((contact) => contact.id === id))
+  const [initial] = useState<ContactFields>(() => ({
+    name: original?.name ?? "",
+    phone: original ? describePhone(original.phone, language).number : "",
+  }))
+  const [typed, setTyped] = useState(initial)
+  const [problems, setProblems] = useState<ContactProblems>({})
+  const [done, setDone] = useState(false)
+
+  const write = useAction(async (change: () => Promise<void>) => {
+    await change()
+    setDone(true)
+  })
+
+  function type(field: keyof ContactFields, text: string) {
+    setTyped((current) => ({ ...current, [field]: text }))
+    setProblems((current) => ({ ...current, [field]: undefined }))
+  }
+
+  function save() {
+    const others = contacts.filter((contact) => contact.id !== original?.id)
+    const country = region ? REGION_COUNTRY[region] : deviceCountry()
+    const review = reviewContact(typed, others, country)
+    if (review.valid) void write.run(() => saveContact(review.fields, original?.id))
+    else setProblems(review.problems)
+  }
+
+  return {
+    original,
+    typed,
+    problems,
+    done,
+    unsaved: !done && (typed.name !== initial.name || typed.phone !== initial.phone),
+    busy: write.busy || done,
+    failed: write.failed,
+    type,
+    save,
+    remove: () => original && void write.run(() => removeContact(original.id)),
+  }
+}

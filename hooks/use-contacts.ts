@@ -1,0 +1,4 @@
+import { contactsStore } from "../stores/contacts-store"
+import { useStore } from "./use-store"
+
+export const useContacts = () => useStore(contactsStore)

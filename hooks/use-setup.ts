@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next"
+import { deviceLanguage } from "../services/device-locale"
+import { openSystemSettings } from "../services/system-apps"
+import { answerSetup, previewIosVersion, setupStore } from "../stores/setup-store"
+import { filterState } from "../utils/filter-state"
+import { iosSteps, type IosLabel } from "../utils/ios-steps"
+import { useAction } from "./use-action"
+import { useStore } from "./use-store"
+
+export const useIosVersion = () => useStore(setupStore).iosVersion
+
+/** Null while her answer cannot be read: Home then claims nothing either way. */
+export function useFilterState() {
+  const { status, confirmation, ...phone } = useStore(setupStore)
+  return status === "ready" ? filterState(confirmation, phone) : null
+}
+
+/** This iPhone's steps. Its labels are in the phone's language, which may not be the app's. */
+export function useIosSteps() {
+  const { t } = useTranslation()
+  const steps = iosSteps(useIosVersion())
+  const system = t("ios", { lng: deviceLanguage(), returnObjects: true })
+  const labels: Record<IosLabel | "folder", string> = {
+    ...system,
+    app: t("app.name"),
+    folder: system[steps.folder],
+  }
+  return { steps, labels }
+}
+
+export function useSetupActions() {
+  return { answer: useAction(answerSetup), openSystemSettings, previewIosVersion }
+}

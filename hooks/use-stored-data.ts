@@ -1,0 +1,19 @@
+import { contactsStore, loadContacts } from "../stores/contacts-store"
+import { loadSettings, settingsStore } from "../stores/settings-store"
+import { loadSetup, setupStore } from "../stores/setup-store"
+import { useStore } from "./use-store"
+
+/** Each store notes its own failure, and none keeps the others from loading. */
+const load = () => Promise.allSettled([loadSettings(), loadContacts(), loadSetup()])
+
+export function useStoredData() {
+  const { status, settings } = useStore(settingsStore)
+  const statuses = [status, useStore(contactsStore).status, useStore(setupStore).status]
+  return {
+    load,
+    settled: !statuses.includes("loading"),
+    failed: statuses.includes("failed"),
+    // Settings that could not be read must not pass for a first launch.
+    needsWelcome: status === "ready" && !settings.onboardingDone,
+  }
+}

@@ -1,0 +1,29 @@
+import en from "../locales/en/translation.json"
+import es from "../locales/es/translation.json"
+
+export type GuideSection = keyof typeof en.guide.sections
+
+/** A text's first line is its headline. */
+export interface GuideStep {
+  id: keyof typeof en.guide.steps
+  section: GuideSection
+  order: number
+  text_en: string
+  text_es: string
+}
+
+const OUTLINE: [GuideSection, GuideStep["id"][]][] = [
+  ["do", ["breathe", "emergency", "speak", "hangUp"]],
+  ["dont", ["names", "argue", "pay", "meet"]],
+  ["verify", ["reach", "others", "question", "voice"]],
+  ["call", ["paid", "now"]],
+]
+
+export const GUIDE_STEPS: GuideStep[] = OUTLINE.flatMap(([section, ids]) =>
+  ids.map((id) => ({ id, section }))
+).map((step, index) => ({
+  ...step,
+  order: index + 1,
+  text_en: en.guide.steps[step.id],
+  text_es: es.guide.steps[step.id],
+}))
