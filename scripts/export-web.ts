@@ -15,7 +15,11 @@ const SOURCE_FOLDERS = [
   ...["assets", "constants", "locales", "types", "utils", "contract", "engine"],
 ]
 const SOURCE_FILES = [
-  ...["app.config.ts", "metro.config.js", "package.json", "package-lock.json"],
+  "entry.ts",
+  "app.config.ts",
+  "metro.config.js",
+  "package.json",
+  "package-lock.json",
   "generated/rules.bin",
 ]
 

@@ -59,7 +59,7 @@ export async function servePreview({ dataDir, port = 0, now, webRoot }: PreviewO
     publish({ tier, ...lists }: { tier: Tier } & Partial<Lists>) {
       const rules = readBaseRules()
       const draft = draftRelease(tier, rules, { ...NO_LISTS, ...lists }, "in the preview")
-      return publish({ ...backend, bundled: rules.filter }, draft)
+      return publish({ ...backend, bundled: rules }, draft)
     },
   }
 }

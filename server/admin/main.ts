@@ -76,10 +76,7 @@ program
   .argument("<version>", "the last good release", wholeNumberFrom(1))
   .action((version: number) =>
     withDatabase(async (db) => {
-      const release = await republish(
-        { db, now, bundled: readBaseRules().filter },
-        version
-      )
+      const release = await republish({ db, now, bundled: readBaseRules() }, version)
       console.log(`Published ${describeRelease(release)}`)
     })
   )

@@ -59,7 +59,7 @@ export async function runPublish(
     checkRelease(bytes, bundled.filter)
     print("The file passes its checks. Nothing was published.")
   } else {
-    const release = await publish({ db, now, bundled: bundled.filter }, draft)
+    const release = await publish({ db, now, bundled }, draft)
     print(`Published ${describeRelease(release)}`)
   }
 }

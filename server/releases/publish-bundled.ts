@@ -44,7 +44,7 @@ export async function publishBundledRules(
 
   const attempt = (lists: Lists, note: string) =>
     tryToPublish(
-      { db, now, bundled: rules.filter },
+      { db, now, bundled: rules },
       draftRelease(tier, rules, lists, note),
       highest
     )

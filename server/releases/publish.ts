@@ -1,6 +1,6 @@
 import { gunzipSync } from "node:zlib"
 import { compileRules, restampRuleFile } from "../../compiler"
-import { RULE_FORMAT, type Filter, type Tier } from "../../engine"
+import { RULE_FORMAT, type Tier } from "../../engine"
 import type { Backend } from "../backend"
 import type { ReleaseRow } from "../database/schema"
 import { writeAlone } from "../database/write-alone"
@@ -20,8 +20,8 @@ import {
 import { nextVersion } from "./versions"
 
 export interface Publisher extends Pick<Backend, "db" | "now"> {
-  /** A release may junk no legitimate test text that this allows. */
-  bundled: Filter
+  /** The rules that the app ships with, which every other release is held against. */
+  bundled: BaseRules
 }
 
 /** A release but for its version, which is written inside the file. */
@@ -68,7 +68,8 @@ export async function tryToPublish(
   const builtAt = now()
   const version = nextVersion(builtAt, Math.max(highest, sourcesVersion))
   const bytes = build({ version, builtAt })
-  checkRelease(bytes, bundled)
+  const hasLists = lists.domains.length + lists.numbers.length > 0
+  if (hasLists || sourcesDigest !== bundled.digest) checkRelease(bytes, bundled.filter)
 
   const files = packFiles(bytes, lists)
   const release = {

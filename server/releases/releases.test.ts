@@ -35,7 +35,7 @@ const NUMBER = "+12025550143"
 
 async function startWithRules() {
   const server = await startTestApi()
-  const publisher = { ...server, bundled: bundled.filter }
+  const publisher = { ...server, bundled }
   const { holder } = await newFamily(server.url)
 
   async function restart(rules = bundled) {
