@@ -17,7 +17,7 @@ const LAYERS = {
   compiler: ["engine"],
   tools: ["engine", "compiler"],
   server: [...PURE, "compiler"],
-  scripts: [...PURE, "compiler", "server"],
+  scripts: [...PURE, "compiler", "server", "generated"],
   plugins: ["scripts"],
   targets: [],
   modules: [],

@@ -70,13 +70,15 @@ function build() {
   }
 }
 
-module.exports = { build }
-
-if (require.main === module) {
+function buildOrExit() {
   try {
     build()
   } catch (error) {
     console.error(/** @type {Error} */ (error).message)
-    process.exitCode = 2
+    process.exit(2)
   }
 }
+
+module.exports = { build, buildOrExit }
+
+if (require.main === module) buildOrExit()
