@@ -1,12 +1,7 @@
 import type { ReleaseRow } from "../database/schema"
-import type { ScreenedList } from "../lists/skipped"
-
-const EXAMPLE_LENGTH = 100
+import { printable, type ScreenedList } from "../lists/skipped"
 
 const count = (number: number) => number.toLocaleString("en-US")
-
-/** A list's lines are strangers' text, and must not drive the terminal. */
-const printable = (text: string) => text.slice(0, EXAMPLE_LENGTH).replace(/\p{C}/gu, "?")
 
 export function describeList(title: string, { taken, skipped }: ScreenedList): string {
   const reasons = [...skipped.reasons].sort(([, a], [, b]) => b.count - a.count)

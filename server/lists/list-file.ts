@@ -2,8 +2,10 @@ import path from "node:path"
 import { OperatorError } from "../operator-error"
 import { readTextFile } from "../read-text-file"
 import { sha256 } from "../sha256"
+import { printable } from "./skipped"
 
-const COMMENT = /^\s*(!|;;|\/\/).*|(^|\s)#.*/
+// A spreadsheet's error (#N/A, #REF!) or a first heading of "#" starts a row, not a comment.
+const COMMENT = /^\s*(!|\/\/).*|(^|\s)#(?![A-Z/0!?]*[,;]).*/
 const CELL_SEPARATOR = /[,;\t]|(?<!\|)\|(?!\|)/
 // A byte-order mark in mid-file, also as an editor mangles it, where lists were joined.
 const STRAY_BYTE_ORDER_MARK = /^(\ufeff|ï»¿|ôªø)/i
@@ -40,6 +42,7 @@ export function* readRows(files: string[], kind: ListKind): Generator<ListRow> {
 
     const name = path.basename(file)
     let hasValue = false
+    let lastRow = ""
     for (const { number, line } of linesOf(content)) {
       const text = line.replace(STRAY_BYTE_ORDER_MARK, "").replace(COMMENT, "").trim()
       const cells = text
@@ -49,9 +52,13 @@ export function* readRows(files: string[], kind: ListKind): Generator<ListRow> {
       if (cells.length === 0) continue
       const values = [...new Set(kind.parseRow(cells, text))]
       hasValue ||= values.length > 0
+      lastRow = text
       yield { place: `${name}:${number}`, text, values }
     }
     // An error page saved in a list's place would otherwise empty the next release.
-    if (!hasValue) throw new OperatorError(`${file} holds no ${kind.name}.`)
+    if (!hasValue) {
+      const ending = lastRow && ` Its last row is: ${printable(lastRow)}`
+      throw new OperatorError(`${file} holds no ${kind.name}.${ending}`)
+    }
   }
 }

@@ -35,6 +35,7 @@ describe("a domain list", () => {
     "*.bad.top",
     'id,url,seen\n7,"https://www.bad.top/a",2027-01-05',
     "7;bad.top;\n;;",
+    "#N/A,bad.top",
     "bad.top\nbad.top",
   ])("is read from %j", (text) => {
     expect(domainsIn(text).taken).toEqual(["bad.top"])
@@ -108,6 +109,7 @@ describe("a list of reported numbers", () => {
 
   it.each([
     "pattern\n2025550143\n2025550143",
+    "2025550143.0\n２０２５５５０１４３",
     "\ufeff(202) 555-0143\r\n\r\n+1 202.555.0143\r\n",
     "Number,Date,Area\n12025550143,2027-01-05 10:22:00,415\n'2025550143,2027-01-06,212",
   ])("is read from %j", (text) => {

@@ -9,8 +9,10 @@ export const MIN_COMPLAINTS = 2
 const NUMBER_SHAPE = /^\(?\+?[\d\s().\p{Pd}]{7,24}$/u
 
 function parseNumber(cell: string, region: CountryCode): string[] {
-  if (!NUMBER_SHAPE.test(cell)) return []
-  const number = parsePhoneNumberFromString(cell.replace(/[^+\d]/g, ""), region)
+  // A table that held the column as numbers writes 2025550143.0.
+  const written = cell.normalize("NFKC").replace(/^(\d+)\.0+$/, "$1")
+  if (!NUMBER_SHAPE.test(written)) return []
+  const number = parsePhoneNumberFromString(written.replace(/[^+\d]/g, ""), region)
   return number?.isValid() ? [number.number] : []
 }
 

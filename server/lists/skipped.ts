@@ -1,4 +1,9 @@
 const EXAMPLES_KEPT = 3
+const EXAMPLE_LENGTH = 100
+
+/** A list's lines are strangers' text, and must not drive the terminal. */
+export const printable = (text: string) =>
+  text.slice(0, EXAMPLE_LENGTH).replace(/\p{C}/gu, "?")
 
 /** What was left out of a list, by reason. */
 export class Skipped {
