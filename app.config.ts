@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config"
+import prompts from "./locales/en/native.json"
 import { version } from "./package.json"
 import { readBuildSettings } from "./plugins/build-settings"
 
@@ -51,7 +52,7 @@ const config: ExpoConfig = {
     [
       "expo-camera",
       {
-        cameraPermission: "The camera is used only to scan your family's share code.",
+        cameraPermission: prompts.ios.NSCameraUsageDescription,
         microphonePermission: false,
       },
     ],
