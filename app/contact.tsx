@@ -18,6 +18,7 @@ export default function ContactScreen() {
   const router = useRouter()
   const form = useContactForm(useLocalSearchParams<{ id?: string }>().id)
   const { original, problems, done } = form
+  const nameInput = useRef<TextInput>(null)
   const phoneInput = useRef<TextInput>(null)
   const [confirmingDelete, setConfirmingDelete] = useState(false)
 
@@ -26,10 +27,18 @@ export default function ContactScreen() {
     if (done) router.dismissTo("/contacts")
   }, [done, router])
 
+  // Focus scrolls to the field, which large text or the keyboard may have hidden.
+  function save() {
+    const wrong = form.save()
+    if (wrong.name) nameInput.current?.focus()
+    else if (wrong.phone) phoneInput.current?.focus()
+  }
+
   return (
     <Screen title={t(original ? "contacts.editTitle" : "contacts.add")}>
       <LeaveGuard active={form.unsaved} />
       <Field
+        ref={nameInput}
         label={t("contacts.name")}
         value={form.typed.name}
         error={
@@ -54,11 +63,11 @@ export default function ContactScreen() {
         inputMode="tel"
         returnKeyType="done"
         onChangeText={(text) => form.type("phone", text)}
-        onSubmitEditing={form.save}
+        onSubmitEditing={save}
       />
       <Group>
         <SaveFailure visible={form.failed} />
-        <Button label={t("contacts.save")} busy={form.busy} onPress={form.save} />
+        <Button label={t("contacts.save")} busy={form.busy} onPress={save} />
         {original && (
           <Button
             label={t("contacts.delete.action")}

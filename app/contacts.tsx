@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router"
 import UserPlus from "lucide-react-native/icons/user-plus"
 import { useTranslation } from "react-i18next"
-import { TrustedCalls } from "../components/contacts/TrustedCalls"
+import { ContactCard } from "../components/contacts/ContactCard"
 import { StorageProblem } from "../components/shell/StorageProblem"
 import { Button } from "../components/ui/Button"
 import { Group } from "../components/ui/Group"
@@ -18,9 +18,12 @@ export default function ContactsScreen() {
       {status === "ready" ? (
         <Group>
           {contacts.length === 0 && <Text>{t("contacts.empty")}</Text>}
-          <TrustedCalls editable />
+          {contacts.map((contact) => (
+            <ContactCard key={contact.id} contact={contact} />
+          ))}
           <Button
             label={t("contacts.add")}
+            variant={contacts.length === 0 ? "primary" : "secondary"}
             icon={UserPlus}
             onPress={() => router.navigate("/contact")}
           />

@@ -10,14 +10,12 @@ import { Progress } from "../components/ui/Progress"
 import { Screen } from "../components/ui/Screen"
 import { SPACE } from "../constants/tokens"
 import { useGoBack } from "../hooks/use-go-back"
-import { useLayout } from "../hooks/use-layout"
 import { useSwipe } from "../hooks/use-swipe"
 import { GUIDE_STEPS } from "../utils/guide-steps"
 
 export default function GuideScreen() {
   const { t } = useTranslation()
   const close = useGoBack()
-  const { largeText } = useLayout()
   const scroll = useRef<ScrollView>(null)
   const [index, setIndex] = useState(0)
   const step = GUIDE_STEPS[index]
@@ -35,16 +33,19 @@ export default function GuideScreen() {
       scrollRef={scroll}
       header={<GuideHeader order={step.order} />}
       footer={
-        <View style={largeText ? styles.stacked : styles.row}>
+        <View style={styles.row}>
           <Button
             label={t("common.back")}
             variant="secondary"
-            style={!largeText && styles.back}
-            onPress={index === 0 ? close : () => turn(-1)}
+            pinned
+            style={styles.back}
+            disabled={index === 0}
+            onPress={() => turn(-1)}
           />
           <Button
             label={t(isLast ? "guide.finish" : "common.next")}
-            style={!largeText && styles.next}
+            pinned
+            style={styles.next}
             onPress={isLast ? close : () => turn(1)}
           />
         </View>
@@ -63,7 +64,6 @@ export default function GuideScreen() {
 const styles = StyleSheet.create({
   page: { flexGrow: 1 },
   row: { flexDirection: "row", gap: SPACE.sm },
-  stacked: { flexDirection: "column-reverse", gap: SPACE.sm },
   back: { flex: 2 },
   next: { flex: 3 },
 })

@@ -1,8 +1,10 @@
 import { useRouter } from "expo-router"
+import X from "lucide-react-native/icons/x"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { SetupQuestion } from "../components/setup/SetupQuestion"
 import { SetupSteps } from "../components/setup/SetupSteps"
+import { BackButton } from "../components/ui/BackButton"
 import { Button } from "../components/ui/Button"
 import { Screen } from "../components/ui/Screen"
 
@@ -16,12 +18,15 @@ export default function SetupScreen() {
   return (
     <Screen
       title={t("setup.title")}
-      header={router.canGoBack() ? undefined : null}
+      header={
+        router.canGoBack() ? (
+          <BackButton />
+        ) : (
+          <BackButton label={t("setup.skip")} icon={X} />
+        )
+      }
       footer={
-        <>
-          <Button label={t("setup.checkAgain")} onPress={() => setAsking(true)} />
-          <Button label={t("setup.skip")} variant="plain" onPress={goHome} />
-        </>
+        <Button pinned label={t("setup.checkAgain")} onPress={() => setAsking(true)} />
       }
     >
       <SetupSteps />

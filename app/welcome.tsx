@@ -35,15 +35,14 @@ export default function WelcomeScreen() {
       key={panel}
       header={<BackButton onPress={() => setPage(page - 1)} />}
       footer={
-        <>
-          <SaveFailure visible={save.failed} />
-          <Button
-            label={t(isLast ? "welcome.setUp" : "common.next")}
-            onPress={isLast ? finish : () => setPage(page + 1)}
-          />
-        </>
+        <Button
+          pinned
+          label={t(isLast ? "welcome.setUp" : "common.next")}
+          onPress={isLast ? finish : () => setPage(page + 1)}
+        />
       }
     >
+      <SaveFailure visible={save.failed} />
       {save.failed ? <GuideButton /> : <Artwork scene={panel} />}
       <Group gap="sm">
         <Progress done={page} total={PANELS.length} />

@@ -25,9 +25,7 @@ flow("a scam is explained offline, and cannot be tapped", async ({ readyPhone })
     .getByRole("main")
     .locator("span")
     .evaluateAll((all) =>
-      all
-        .filter((mark) => getComputedStyle(mark).textDecorationLine === "underline")
-        .map((mark) => mark.textContent)
+      all.filter((mark) => mark.style.backgroundColor).map((mark) => mark.textContent)
     )
   expect(marks.join(" ")).toContain("usps.com-redelivery.example")
   expect(await phone.page.getByRole("link").count()).toBe(0)

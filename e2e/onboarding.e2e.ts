@@ -25,7 +25,7 @@ flow("first launch to Protected takes 8 taps or fewer", async ({ newPhone }) => 
     await phone.tap(name)
   }
   await phone.sees("Protección activa")
-  await phone.sees(/^Esto se basa en su respuesta del \d+ de \p{L}+ de \d{4}/u)
+  await phone.sees(/según su respuesta del \d+ de \p{L}+ de \d{4}/u)
   expect(phone.taps).toBeLessThanOrEqual(8)
 })
 

@@ -33,12 +33,17 @@ export function useContactForm(id: string | undefined) {
     setProblems((current) => ({ ...current, [field]: undefined }))
   }
 
-  function save() {
+  /** Gives what is wrong with the fields, if anything is. */
+  function save(): ContactProblems {
     const others = contacts.filter((contact) => contact.id !== original?.id)
     const country = region ? REGION_COUNTRY[region] : deviceCountry()
     const review = reviewContact(typed, others, country)
-    if (review.valid) void write.run(() => saveContact(review.fields, original?.id))
-    else setProblems(review.problems)
+    if (review.valid) {
+      void write.run(() => saveContact(review.fields, original?.id))
+      return {}
+    }
+    setProblems(review.problems)
+    return review.problems
   }
 
   return {

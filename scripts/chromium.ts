@@ -4,7 +4,7 @@ import { chromium } from "playwright-core"
 
 /** Starts the Chromium on PATH. Playwright's own browser download is never used. */
 export function launchChromium(args: string[] = []) {
-  const executablePath = (process.env.PATH ?? "")
+  const executablePath = String(process.env.PATH)
     .split(path.delimiter)
     .map((folder) => path.join(folder, "chromium"))
     .find((file) => fs.existsSync(file))

@@ -22,12 +22,12 @@ export default function SettingsScreen() {
       <Card icon={Languages} title={t("settings.language")}>
         <LanguageChoice />
       </Card>
+      <RegionCard />
       <LinkRow
         icon={HeartHandshake}
         label={t("contacts.title")}
         onPress={() => router.navigate("/contacts")}
       />
-      <RegionCard />
       <FamilySettings />
       <Group>
         <LinkRow

@@ -1,6 +1,7 @@
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste"
+import { useRef } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet } from "react-native"
+import { StyleSheet, type TextInput } from "react-native"
 import type { MessageCheck } from "../../hooks/use-message-check"
 import { Button } from "../ui/Button"
 import { Field } from "../ui/Field"
@@ -24,12 +25,21 @@ const VERBATIM = {
 export function CheckForm({ message }: { message: MessageCheck }) {
   const { t } = useTranslation()
   const { text, sender, problem, check } = message
+  const textInput = useRef<TextInput>(null)
+
+  function submit() {
+    // Focus scrolls to the empty field and its error.
+    if (!text.trim()) textInput.current?.focus()
+    void check.run()
+  }
+
   return (
     <Screen title={t("check.title")}>
       <LeaveGuard active={Boolean(text.trim() || sender.trim())} />
       <Group>
         <Field
           {...VERBATIM}
+          ref={textInput}
           multiline
           label={t("check.text")}
           hint={t("check.textHint")}
@@ -54,11 +64,11 @@ export function CheckForm({ message }: { message: MessageCheck }) {
         maxLength={MAX_SENDER_LENGTH}
         returnKeyType="go"
         onChangeText={message.setSender}
-        onSubmitEditing={() => void check.run()}
+        onSubmitEditing={submit}
       />
       <Group gap="sm">
         {check.failed && <Notice tone="danger" message={t("check.errors.rules")} />}
-        <Button label={t("check.submit")} busy={check.busy} onPress={check.run} />
+        <Button label={t("check.submit")} busy={check.busy} onPress={submit} />
         <Text variant="small" color="muted" centered>
           {t("check.private")}
         </Text>

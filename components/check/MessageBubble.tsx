@@ -33,5 +33,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     borderBottomLeftRadius: SPACE.xs,
   },
-  mark: { fontFamily: FONT.strong, textDecorationLine: "underline" },
+  // Not underlined, which would invite a tap on a link.
+  mark: { fontFamily: FONT.strong },
 })

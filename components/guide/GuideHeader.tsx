@@ -35,14 +35,14 @@ export function GuideHeader({ order }: { order: number }) {
             number ? t("guide.callEmergency", { number }) : t("guide.emergencyNumber")
           }
           tone="danger"
-          maxTextSize={TYPE.heading.size}
+          pinned
           style={styles.action}
           onPress={number ? () => dial.run(number) : showCallList}
         />
         <Button
           label={t("guide.sections.call")}
           variant="secondary"
-          maxTextSize={TYPE.heading.size}
+          pinned
           style={styles.action}
           onPress={showCallList}
         />

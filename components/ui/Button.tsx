@@ -5,7 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from "react-native"
-import { RADIUS, SPACE } from "../../constants/tokens"
+import { RADIUS, SPACE, TYPE } from "../../constants/tokens"
 import { useColors } from "../../hooks/use-colors"
 import { useLayout } from "../../hooks/use-layout"
 import { Icon } from "./Icon"
@@ -22,8 +22,8 @@ interface Props {
   disabled?: boolean
   /** For when the label alone is ambiguous, as "Remove" is in a list. */
   accessibilityLabel?: string
-  /** For a button that stays in view, and so cannot grow without end. */
-  maxTextSize?: number
+  /** It stays in view while the screen scrolls, so its text grows only a little. */
+  pinned?: boolean
   style?: StyleProp<ViewStyle>
 }
 
@@ -35,7 +35,7 @@ export function Button({
   busy = false,
   disabled = false,
   accessibilityLabel,
-  maxTextSize,
+  pinned = false,
   style,
   onPress,
 }: Props) {
@@ -58,7 +58,12 @@ export function Button({
     >
       {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
       {icon && !busy && !largeText && <Icon icon={icon} color={ink} size="small" />}
-      <Text variant="label" color={ink} centered maxSize={maxTextSize}>
+      <Text
+        variant="label"
+        color={ink}
+        centered
+        maxSize={pinned ? TYPE.guide.size : undefined}
+      >
         {label}
       </Text>
     </Touchable>
@@ -75,5 +80,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADIUS.control,
   },
-  tight: { paddingHorizontal: SPACE.xs },
+  tight: { paddingHorizontal: SPACE.sm },
 })

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next"
-import { Modal, ScrollView, StyleSheet, View } from "react-native"
+import { Keyboard, Modal, ScrollView, StyleSheet, View } from "react-native"
 import { useReducedMotion } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { MAX_CONTENT_WIDTH } from "../../constants/tokens"
@@ -42,6 +42,7 @@ export function ConfirmDialog({
       transparent
       aria-label={title}
       animationType={reducedMotion ? "none" : "fade"}
+      onShow={Keyboard.dismiss}
       onRequestClose={onCancel}
     >
       <ScrollView

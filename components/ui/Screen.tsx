@@ -13,7 +13,7 @@ interface Props {
   tab?: boolean
   /** Stays in view above the content. A Back button, unless given. */
   header?: ReactNode
-  /** Stays in view under the content, unless the text is large. Not for forms. */
+  /** Stays in view under the content, so its buttons are `pinned`. Not for forms. */
   footer?: ReactNode
   scrollRef?: Ref<ScrollView>
   children: ReactNode
@@ -29,9 +29,8 @@ export function Screen({
 }: Props) {
   const colors = useColors()
   const insets = useSafeAreaInsets()
-  const { largeText, gutter } = useLayout()
+  const { gutter } = useLayout()
   const column = [styles.column, { paddingHorizontal: gutter }]
-  const pinnedFooter = Boolean(footer) && !largeText
   const bottom = tab ? 0 : insets.bottom
 
   return (
@@ -54,15 +53,14 @@ export function Screen({
           styles.content,
           {
             paddingTop: header ? SPACE.xs : SPACE.lg,
-            paddingBottom: SPACE.xl + (pinnedFooter ? 0 : bottom),
+            paddingBottom: SPACE.xl + (footer ? 0 : bottom),
           },
         ]}
       >
         {title && <Text variant="title">{title}</Text>}
         {children}
-        {footer && !pinnedFooter && <View style={styles.footer}>{footer}</View>}
       </ScrollView>
-      {pinnedFooter && (
+      {footer && (
         <View style={[styles.edge, { borderColor: colors.border }]}>
           <View style={[column, styles.footer, { paddingBottom: SPACE.md + bottom }]}>
             {footer}

@@ -17,7 +17,7 @@ export function LanguagePage({ onContinue }: { onContinue: () => void }) {
   return (
     <Screen
       header={null}
-      footer={<Button label={t("welcome.continue")} onPress={onContinue} />}
+      footer={<Button pinned label={t("welcome.continue")} onPress={onContinue} />}
     >
       <Image
         aria-hidden

@@ -1,0 +1,59 @@
+import { useRouter } from "expo-router"
+import Pencil from "lucide-react-native/icons/pencil"
+import Phone from "lucide-react-native/icons/phone"
+import { useTranslation } from "react-i18next"
+import { StyleSheet, View } from "react-native"
+import { SPACE } from "../../constants/tokens"
+import { useDial } from "../../hooks/use-dial"
+import { useSettings } from "../../hooks/use-settings"
+import type { TrustedContact } from "../../types/contact"
+import { describePhone } from "../../utils/phone-number"
+import { Button } from "../ui/Button"
+import { Card } from "../ui/Card"
+import { Notice } from "../ui/Notice"
+import { Text } from "../ui/Text"
+
+export function ContactCard({
+  contact: { id, name, phone },
+}: {
+  contact: TrustedContact
+}) {
+  const { t } = useTranslation()
+  const router = useRouter()
+  const dial = useDial()
+  const { number, country } = describePhone(phone, useSettings().language)
+  return (
+    <Card>
+      <View>
+        <Text variant="heading">{name}</Text>
+        <Text>{number}</Text>
+        <Text variant="small" color="muted">
+          {country}
+        </Text>
+      </View>
+      <View style={styles.actions}>
+        <Button
+          label={t("call.action")}
+          accessibilityLabel={t("call.label", { name, number })}
+          icon={Phone}
+          style={styles.action}
+          onPress={() => dial.run(phone)}
+        />
+        <Button
+          label={t("contacts.edit")}
+          accessibilityLabel={t("contacts.editLabel", { name })}
+          variant="secondary"
+          icon={Pencil}
+          style={styles.action}
+          onPress={() => router.navigate({ pathname: "/contact", params: { id } })}
+        />
+      </View>
+      {dial.failed && <Notice tone="danger" message={t("call.failed", { number })} />}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+  action: { flexGrow: 1 },
+})
