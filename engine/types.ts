@@ -14,6 +14,7 @@ export const CAUSES = [
   "imitatedName", // the link poses as an organisation that does not own it
   "foreignLink", // names an organisation, and links somewhere else
   "oddLink", // the address looks made up or throwaway
+  "unknownLink", // links to a site that is no known organisation's
   "hiddenLink", // a shortener, free page or chat link hides who is behind it
   "callback", // asks for a call to a number that is no known organisation's
   "urgency", // presses the reader to act at once

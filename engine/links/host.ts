@@ -1,0 +1,85 @@
+import { key } from "../rule-file/hashed-key"
+import { Fact, type Tables } from "../rule-file/layout"
+import { Char } from "../text/characters"
+import { Mark, chars, folded, marks, marksOf, origins } from "../text/fold"
+
+/** Places in the folded text. In "pay.smith.co.uk" the name is "smith". */
+export interface Host {
+  start: number
+  nameStart: number
+  nameEnd: number
+  end: number
+  /** One of the `Fact.Role` flags, from the longest parent that has one, or 0. */
+  role: number
+  /** The facts of the last label. */
+  ending: number
+  isListed: boolean
+  /** Has look-alike letters, invisible characters or a written-out dot. */
+  isDisguised: boolean
+}
+
+/** Looks up the host and each of its parents, in one pass from the right. */
+export function readHost(tables: Tables, start: number, end: number): Host {
+  let suffixStart = end
+  let role = 0
+  let ending = 0
+  let isListed = false
+  let parent: number = Fact.Wildcard
+
+  key.reset()
+  for (let at = end - 1; at >= start; at--) {
+    key.add(chars[at])
+    if (at > start && chars[at - 1] !== Char.Dot) {
+      // A phone may start the link after an invisible character.
+      if ((marks[at] & Mark.AfterInvisible) !== 0) isListed ||= key.isListed(tables)
+      continue
+    }
+    const facts = key.facts(tables)
+    if (suffixStart === end) ending = facts
+    else isListed ||= key.isListed(tables)
+    const isSuffix = (facts & Fact.Suffix) !== 0 || (parent & Fact.Wildcard) !== 0
+    if (isSuffix && (facts & Fact.NotSuffix) === 0) suffixStart = at
+    if ((facts & Fact.Role) !== 0) role = facts & Fact.Role
+    parent = facts
+  }
+
+  const nameEnd = Math.max(start, suffixStart - 1)
+  let nameStart = nameEnd
+  while (nameStart > start && chars[nameStart - 1] !== Char.Dot) nameStart--
+
+  const written = marksOf(start, end)
+  const isDisguised = (written & (Mark.LookAlike | Mark.AfterInvisible)) !== 0
+  if (isDisguised || (written & Mark.Accented) !== 0) {
+    // "pаypal.com" with a Cyrillic "а" folds to a name that it does not have.
+    if (role === Fact.Known && hasOtherLetters(nameStart, end)) role = 0
+    isListed ||= isListedAsWritten(tables, start, end)
+  }
+  return { start, nameStart, nameEnd, end, role, ending, isListed, isDisguised }
+}
+
+function hasOtherLetters(start: number, end: number): boolean {
+  for (let at = start; at < end; at++) {
+    if (isOtherLetter(at) || (marks[at] & Mark.AfterInvisible) !== 0) return true
+  }
+  return false
+}
+
+function isOtherLetter(at: number): boolean {
+  return chars[at] !== Char.Dot && (marks[at] & (Mark.Accented | Mark.LookAlike)) !== 0
+}
+
+/** The compiler lists the Unicode form of each Punycode domain too. */
+function isListedAsWritten(tables: Tables, start: number, end: number): boolean {
+  key.reset()
+  for (let at = end - 1; at >= start; at--) {
+    if (!isOtherLetter(at)) key.add(chars[at])
+    else if (at === start || origins[at - 1] !== origins[at]) {
+      const letter = folded.source[origins[at]]
+      key.add(
+        ((marks[at] & Mark.Capital) === 0 ? letter : letter.toLowerCase()).charCodeAt(0)
+      )
+    }
+    if ((at === start || chars[at - 1] === Char.Dot) && key.isListed(tables)) return true
+  }
+  return false
+}

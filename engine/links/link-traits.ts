@@ -1,0 +1,159 @@
+/** What can be told about a link from its spelling alone. The rules give each trait its weight. */
+import { tokenEnds, tokenStarts, type Signals } from "../matching/signals"
+import { Fact, LinkWord, type Tables } from "../rule-file/layout"
+import { Char, IS_DIGIT, IS_LETTER, IS_WORD_CHAR } from "../text/characters"
+import { chars, endOfRun, isCapital, readsAs } from "../text/fold"
+import { Trait } from "../traits"
+import type { Link } from "./find-links"
+import type { Host } from "./host"
+import { findLinkWords, hasNearName, linkWords } from "./link-words"
+
+/** Mean surprise of a letter pair, in eighths of a bit, that few real names reach. */
+const RANDOM_SURPRISE = 50
+const SHORT_NAME = 5
+const PATH_LENGTH_READ = 64
+const TINY_PATH = 3
+
+/** Gives the latest token, a link, its traits. */
+export function noteLink(tables: Tables, signals: Signals, link: Link): void {
+  const { host } = link
+  if (host.isListed) signals.note(Trait.ListedLink)
+  if (link.isEmail) return signals.note(Trait.Email)
+  if (host.role === Fact.Known) return signals.note(Trait.KnownLink)
+
+  signals.note(Trait.UnknownLink)
+  if (link.hasUserInfo) signals.note(Trait.UserInfo)
+  if (link.isPlainHttp) signals.note(Trait.PlainHttp)
+  if (host.isDisguised) signals.note(Trait.DisguisedHost)
+
+  if (link.isIpAddress) signals.note(Trait.IpAddress)
+  else if (host.role === Fact.Shortener) signals.note(Trait.Shortener)
+  else if (host.role === Fact.ChatHost) signals.note(Trait.ChatLink)
+  else {
+    if (host.role === Fact.SharedHost) signals.note(Trait.SharedHost)
+    else if ((host.ending & Fact.RiskyEnding) !== 0) signals.note(Trait.RiskyEnding)
+    else if ((host.ending & Fact.UsualEnding) === 0) signals.note(Trait.RareEnding)
+    noteHostWords(tables, signals, host)
+    noteHostShape(tables, signals, host)
+  }
+  if (link.end > link.pathStart + 1) notePath(tables, signals, link)
+}
+
+function subdomainStart(host: Host): number {
+  return readsAs(host.start, "www.")
+    ? Math.min(host.start + 4, host.nameStart)
+    : host.start
+}
+
+function noteHostWords(tables: Tables, signals: Signals, host: Host): void {
+  const start = subdomainStart(host)
+  findLinkWords(tables.linkWords, start, host.nameStart)
+  const { kinds: inSubdomain, baits: subdomainBaits } = linkWords
+  findLinkWords(tables.linkWords, host.nameStart, host.nameEnd)
+  const { kinds: inName, baits, isOneWord } = linkWords
+
+  // A real organisation often owns its bare name under more endings than the table has.
+  const isBareName = isOneWord && (inName & (LinkWord.Name | LinkWord.WeakName)) !== 0
+  if (isBareName) signals.note(Trait.NameAsDomain)
+  const kinds = isBareName ? inSubdomain : inSubdomain | inName
+  if ((kinds & LinkWord.Name) !== 0) signals.note(Trait.NameInHost)
+  else if ((kinds & LinkWord.WeakName) !== 0) signals.note(Trait.WeakNameInHost)
+  else if (!isBareName && hasNearName(tables, start, host.nameEnd)) {
+    signals.note(Trait.NearName)
+  }
+
+  if ((kinds & LinkWord.Ending) !== 0) signals.note(Trait.FakeEnding)
+  if (baits > 0) signals.note(Trait.BaitInDomain)
+  if (subdomainBaits > 0) signals.note(Trait.BaitInSubdomain)
+  if (baits + subdomainBaits > 1) signals.note(Trait.BaitsInHost)
+}
+
+function noteHostShape(tables: Tables, signals: Signals, host: Host): void {
+  const { nameStart, nameEnd } = host
+  const start = subdomainStart(host)
+  let hyphens = 0
+  let nameHyphens = 0
+  let digits = 0
+  let pairs = 0
+  let surprise = 0
+
+  for (let at = start; at < nameEnd; at++) {
+    const char = chars[at]
+    if (char === Char.Hyphen) {
+      hyphens++
+      if (at >= nameStart) nameHyphens++
+      if (readsAs(at - 2, "xn--")) signals.note(Trait.DisguisedHost)
+    } else if (at < nameStart) continue
+    else if (IS_DIGIT[char] === 1) digits++
+    else if (isLatin(char) && isLatin(chars[at + 1])) {
+      pairs++
+      surprise += tables.letterPairs[(char - Char.A) * 26 + chars[at + 1] - Char.A]
+    }
+  }
+
+  if (start < nameStart) signals.note(Trait.Subdomain)
+  if (nameHyphens > 0) signals.note(Trait.HyphenInDomain)
+  if (hyphens > 1) signals.note(Trait.HyphensInHost)
+  if (digits > 0) signals.note(Trait.DigitsInDomain)
+  if (nameEnd > nameStart && nameEnd - nameStart <= SHORT_NAME)
+    signals.note(Trait.ShortDomain)
+  if (pairs >= SHORT_NAME - 1 && surprise >= pairs * RANDOM_SURPRISE) {
+    signals.note(Trait.RandomDomain)
+  }
+}
+
+function isLatin(char: number): boolean {
+  return char >= Char.A && char <= Char.Z
+}
+
+function notePath(tables: Tables, signals: Signals, link: Link): void {
+  const start = link.pathStart + 1
+  const end = Math.min(link.end, start + PATH_LENGTH_READ)
+  let hasCode = false
+
+  for (let part = start; part < end; part++) {
+    const partEnd = endOfRun(part, IS_WORD_CHAR)
+    if (isCode(part, partEnd)) hasCode = true
+    else if (partEnd > part + 1) {
+      if (readsAs(part - 1, ".php")) signals.note(Trait.ScriptPath)
+      findLinkWords(tables.linkWords, part, partEnd)
+      if ((linkWords.kinds & LinkWord.Name) !== 0) signals.note(Trait.NameInPath)
+      if (linkWords.baits > 0) signals.note(Trait.BaitInPath)
+    }
+    part = partEnd
+  }
+  if (hasCode) signals.note(Trait.CodePath)
+  if (end - start <= TINY_PATH) signals.note(Trait.TinyPath)
+}
+
+/** "aj4BdNxG": it keeps changing between digits, capitals and small letters. */
+function isCode(start: number, end: number): boolean {
+  let changes = 0
+  for (let at = start + 2; at < end; at++) {
+    const isSameKind = IS_LETTER[chars[at]] === IS_LETTER[chars[at - 1]]
+    if (!isSameKind || (isCapital(at) && !isCapital(at - 1))) changes++
+  }
+  return changes >= 2 && changes * 6 >= end - start
+}
+
+const SHORTEST_SHARED_WORD = 3
+const LETTERS_COMPARED = 5
+
+/** Whether the text names the domain's owner, as "Maple Dental" does for mapledental.com. */
+export function isNamedInText(host: Host, lastToken: number): boolean {
+  const { nameStart, nameEnd } = host
+  for (let token = 1; token <= lastToken; token++) {
+    const word = tokenStarts[token]
+    const length = Math.min(tokenEnds[token] - word, LETTERS_COMPARED)
+    if (!isCapital(word) || length < SHORTEST_SHARED_WORD) continue
+    if (word <= nameStart && nameStart < tokenEnds[token]) continue
+    // So short a word turns up inside names by chance.
+    const lastStart = length === SHORTEST_SHARED_WORD ? nameStart : nameEnd - length
+    for (let at = nameStart; at <= lastStart; at++) {
+      let same = 0
+      while (same < length && chars[at + same] === chars[word + same]) same++
+      if (same === length) return true
+    }
+  }
+  return false
+}

@@ -1,0 +1,139 @@
+/** Reads what starts with a digit: a phone number, an amount, or just digits. */
+import { key } from "../rule-file/hashed-key"
+import { Fact, type Tables } from "../rule-file/layout"
+import {
+  Char,
+  DIGITS,
+  IS_DIGIT,
+  IS_LETTER,
+  IS_WORD_CHAR,
+  charMap,
+  charSet,
+} from "../text/characters"
+import { charBefore, chars, endOfRun } from "../text/fold"
+import { Trait } from "../traits"
+import { MOST_DIGITS, Shape, shapeOf, type DigitGroups } from "./phone-shapes"
+
+/** "8OO-555-Ol42" is dialled all the same. */
+export const AS_DIGIT = charMap(DIGITS + "oli", DIGITS + "011")
+
+const IS_SEPARATOR = charSet(" \n-.()[]_*~")
+/** Between two digits, these continue one date, time, amount or reference. */
+const IS_TIGHT = charSet("-.,:/")
+const LONGEST_SEPARATOR = 3
+const SHORTEST_GLUED_WORD = 3
+
+export const found = { trait: Trait.Digits, start: 0, end: 0 }
+
+const number: DigitGroups = {
+  digits: new Uint8Array(MOST_DIGITS),
+  count: 0,
+  groups: 0,
+  sizes: 0,
+  hasPlus: false,
+  separator: 0,
+}
+
+/** Fills `found`, unless this is a word such as "4ccount". Reads nothing from `limit` on. */
+export function readNumber(tables: Tables, start: number, limit: number): boolean {
+  const signAt = charBefore(start) === Char.Space ? start - 1 : start
+  const isPriced = charBefore(signAt) === Char.Currency && !isPricing(signAt - 1)
+  if (!isPriced && readPhone(tables, start, limit)) return true
+
+  let end = endOfRun(start, IS_DIGIT)
+  if (end === start || (!isPriced && IS_WORD_CHAR[chars[end]] === 1)) return false
+  let lastGroup = start
+  while (
+    IS_TIGHT[chars[end]] === 1 &&
+    IS_DIGIT[chars[end + 1]] === 1 &&
+    end + 1 < limit
+  ) {
+    end = endOfRun((lastGroup = end + 1), IS_DIGIT)
+  }
+  const point = charBefore(lastGroup)
+  const hasCents =
+    lastGroup > start &&
+    end - lastGroup === 2 &&
+    (point === Char.Dot || point === Char.Comma)
+  const signAfter = chars[end] === Char.Space ? end + 1 : end
+  const isAmount = isPriced || hasCents || chars[signAfter] === Char.Currency
+
+  found.trait = isAmount ? Trait.Amount : Trait.Digits
+  found.start = isPriced ? signAt - 1 : start
+  found.end = end
+  return true
+}
+
+/** The sign of "20€ 600 555 012" belongs to the number before it. */
+function isPricing(sign: number): boolean {
+  return IS_DIGIT[charBefore(sign)] === 1
+}
+
+function readPhone(tables: Tables, start: number, limit: number): boolean {
+  const opening = charBefore(start) === Char.OpenParen ? start - 1 : start
+  const plusEnd = charBefore(opening) === Char.Space ? opening - 1 : opening
+  number.hasPlus = charBefore(plusEnd) === Char.Plus
+  number.count = number.groups = number.sizes = 0
+  let best = Shape.None
+  let bestCount = 0
+
+  for (let at = start; at < limit && best !== Shape.Sure;) {
+    const end = readGroup(at)
+    if (end === at) break
+    if (number.groups === 1) number.separator = chars[end]
+    const goesOn = IS_TIGHT[chars[end]] === 1 && IS_DIGIT[chars[end + 1]] === 1
+    const shape = goesOn || chars[end] === Char.Currency ? Shape.None : shapeOf(number)
+    if (shape !== Shape.None && shape >= best) {
+      best = shape
+      bestCount = number.count
+      found.end = end
+    }
+    at = endOfSeparator(end)
+  }
+  if (best === Shape.None) return false
+
+  // "#…" is a reference, and so is the tail of a longer run of groups.
+  const before = charBefore(start)
+  const continuesRun =
+    before === number.separator && IS_DIGIT[charBefore(start - 1)] === 1
+  const isSure = best !== Shape.Possible && before !== Char.Hash && !continuesRun
+  const { digits } = number
+  const first = digits[0] === Char.Zero && digits[1] === Char.Zero ? 2 : 0
+  const isOwn = (key.setTo(digits, first, bestCount).facts(tables) & Fact.OwnPhone) !== 0
+
+  found.trait = isOwn ? Trait.OwnPhone : isSure ? Trait.Phone : Trait.PossiblePhone
+  found.start = number.hasPlus ? plusEnd - 1 : opening
+  return true
+}
+
+/** Adds the group that starts here to `number`. Returns its end, or `start` if it is none. */
+function readGroup(start: number): number {
+  let end = start
+  let lastDigit = start - 1
+  while (AS_DIGIT[chars[end]] !== 0 && end - start <= MOST_DIGITS) {
+    if (IS_DIGIT[chars[end]] === 1) lastDigit = end
+    end++
+  }
+  if (IS_LETTER[chars[end]] === 1) {
+    // A word may be glued on ("…0142now"), but two letters end a tracking number.
+    end = lastDigit + 1
+    const isGlued = number.count + end - start >= 10 && IS_LETTER[chars[end + 1]] === 1
+    if (!isGlued || IS_LETTER[chars[end + SHORTEST_GLUED_WORD - 1]] === 0) return start
+  }
+  const size = end - start
+  const isSpacedOut = size === 1 && number.groups === number.count && number.groups > 0
+  if ((lastDigit < start && !isSpacedOut) || number.count + size > MOST_DIGITS)
+    return start
+
+  for (let at = start; at < end; at++) number.digits[number.count++] = AS_DIGIT[chars[at]]
+  if (number.groups++ < 8) number.sizes = number.sizes * 10 + (size > 9 ? 0 : size)
+  return end
+}
+
+function endOfSeparator(start: number): number {
+  // A full stop with a space after it ends the sentence, and the number.
+  if (chars[start] === Char.Dot && chars[start + 1] <= Char.Space) return start
+  let end = start
+  while (IS_SEPARATOR[chars[end]] === 1 && end - start < LONGEST_SEPARATOR) end++
+  return end
+}

@@ -1,0 +1,56 @@
+import type { Tables } from "./layout"
+
+/**
+ * A key of the hash tables, built a character at a time so that no string is made.
+ * One hash picks a bucket of two entries at most on average, and an independent 32-bit one
+ * is stored, so a look-up matches falsely less than once in two billion.
+ */
+export class HashedKey {
+  private spread = 0
+  check = 0
+
+  reset(): this {
+    this.spread = 0x1b873593
+    this.check = 0x2545f491
+    return this
+  }
+
+  add(char: number): void {
+    const spread = Math.imul(this.spread ^ char, 0x2c1b3c6d)
+    const check = Math.imul(this.check + char, 0x297a2d39)
+    this.spread = spread ^ (spread >>> 15)
+    this.check = check ^ (check >>> 13)
+  }
+
+  /** Keys run from right to left, so that one pass over a host yields all its parents. */
+  setTo(chars: ArrayLike<number>, start: number, end: number): this {
+    this.reset()
+    for (let at = end - 1; at >= start; at--) this.add(chars[at])
+    return this
+  }
+
+  bucketAmong(bucketCount: number): number {
+    return this.spread & (bucketCount - 1)
+  }
+
+  facts(tables: Tables): number {
+    const index = this.indexIn(tables.factBuckets, tables.factChecks)
+    return index < 0 ? 0 : tables.factFlags[index]
+  }
+
+  isListed(tables: Tables): boolean {
+    return this.indexIn(tables.listedBuckets, tables.listedChecks) >= 0
+  }
+
+  private indexIn(buckets: Uint32Array, checks: Int32Array): number {
+    const bucket = this.bucketAmong(buckets.length - 1)
+    const end = buckets[bucket + 1]
+    for (let index = buckets[bucket]; index < end && index < checks.length; index++) {
+      if (checks[index] === this.check) return index
+    }
+    return -1
+  }
+}
+
+/** Shared, as one text is judged at a time. */
+export const key = new HashedKey()

@@ -1,0 +1,141 @@
+/**
+ * A rule file is flat little-endian tables that are read where they lie, so opening one
+ * costs the same whatever its size:
+ *
+ *   header | (offset, byte length) of each section | sections, 8-aligned | CRC-32
+ */
+export const RULE_FORMAT = 1
+/** "SSFR" */
+export const MAGIC = 0x52465353
+export const CHECKSUM_BYTES = 4
+
+/** The header's 32-bit fields. The first two keep their place in every format. */
+export const enum Header {
+  Magic,
+  Format,
+  Tier,
+  Version,
+  BuiltAtSeconds,
+  RuleCount,
+  FileBytes,
+  Size,
+}
+
+export const SECTIONS = {
+  /** Code point >> 8 → a page of 256 `foldCells`. */
+  foldPages: Uint8Array,
+  foldCells: Uint16Array,
+  /** Tries of the words in rules, and of the words looked for inside links. */
+  words: Uint16Array,
+  linkWords: Uint16Array,
+  /** Runs of numbers, each ended by a zero. Offset 0 is the empty run. */
+  lists: Uint16Array,
+  /** Trait → the list of signals that it raises. */
+  traits: Uint16Array,
+  signals: Uint16Array,
+  joins: Uint16Array,
+  conditions: Uint16Array,
+  rules: Uint16Array,
+  ruleIds: Uint8Array,
+  /** A hash table from hosts, phone numbers and misspelt names to `Fact` flags. */
+  factBuckets: Uint32Array,
+  factChecks: Int32Array,
+  factFlags: Uint16Array,
+  /** A hash set of the listed domains. */
+  listedBuckets: Uint32Array,
+  listedChecks: Int32Array,
+  /** 26 × 26: how surprising each letter is after another, in eighths of a bit. */
+  letterPairs: Uint8Array,
+  reportedNumbers: Uint8Array,
+} as const
+
+export type SectionName = keyof typeof SECTIONS
+export type Tables = { [Name in SectionName]: (typeof SECTIONS)[Name]["prototype"] }
+export const SECTION_NAMES = Object.keys(SECTIONS) as SectionName[]
+export const DIRECTORY_END = (Header.Size + SECTION_NAMES.length * 2) * 4
+
+/** A fold cell holds up to two ASCII characters of 7 bits, and how they were written. */
+export const enum FoldCell {
+  CharBits = 7,
+  CharMask = 0x7f,
+  KindShift = 14,
+}
+
+export const enum FoldKind {
+  Plain,
+  Accented,
+  Styled,
+  /** With no character, an invisible one. */
+  LookAlike,
+}
+
+/** A row of `signals`: where to go on once the signal is raised. */
+export const enum SignalRow {
+  Joins,
+  Conditions,
+  Size,
+}
+
+/** A row of `joins`: "this signal, shortly after that one". Runs end at a zero `Left`. */
+export const enum JoinRow {
+  Left,
+  /** The most words between the two, plus one. */
+  Reach,
+  Raises,
+  Size,
+}
+
+/** Set in a join's `Reach` for "this signal, but not shortly after that one". */
+export const NOT_AFTER = 0x100
+
+/** A row of `conditions`. A condition comes after every one that it depends on. */
+export const enum ConditionRow {
+  All,
+  None,
+  Raises,
+  /** The rule's index plus one, or zero. */
+  Rule,
+  Size,
+}
+
+export const enum RuleRow {
+  /** In hundredths, so that sums are exact. */
+  Weight,
+  Kind,
+  Language,
+  Category,
+  Cause,
+  IdStart,
+  IdEnd,
+  Size,
+}
+
+export const enum Fact {
+  Suffix = 1 << 0,
+  Wildcard = 1 << 1,
+  NotSuffix = 1 << 2,
+  Known = 1 << 3,
+  Shortener = 1 << 4,
+  SharedHost = 1 << 5,
+  ChatHost = 1 << 6,
+  Role = Known | Shortener | SharedHost | ChatHost,
+  RiskyEnding = 1 << 7,
+  UsualEnding = 1 << 8,
+  /** An ending that is no word, so that it is never the start of the next sentence. */
+  SureEnding = 1 << 9,
+  LinkCue = 1 << 10,
+  NearName = 1 << 11,
+  OwnPhone = 1 << 12,
+  HomeCallingCode = 1 << 13,
+}
+
+/** The values of the `linkWords` trie. */
+export const enum LinkWord {
+  Name = 1 << 0,
+  WeakName = 1 << 1,
+  Bait = 1 << 2,
+  Ending = 1 << 3,
+  Filler = 1 << 4,
+  /** Counts only between dots, hyphens, digits or other link words: not "ups" in "groups". */
+  NeedsBounds = 1 << 5,
+}

@@ -1,0 +1,51 @@
+import { isTollFree } from "./numbers/phone-shapes"
+import { key } from "./rule-file/hashed-key"
+import { Fact, type Tables } from "./rule-file/layout"
+import { Char } from "./text/characters"
+import { Trait } from "./traits"
+
+/** The longest email address. */
+const LONGEST_SENDER = 254
+const LONGEST_SHORT_CODE = 8
+const NATIONAL_DIGITS = 10
+
+const digits = new Uint8Array(LONGEST_SENDER)
+
+/** Senders come as E.164, bare digits, short codes, names or email addresses. */
+export function senderTrait(tables: Tables, sender: string): Trait | undefined {
+  const length = Math.min(sender.length, LONGEST_SENDER)
+  let count = 0
+  let hasPlus = false
+  let hasLetters = false
+  for (let at = 0; at < length; at++) {
+    const code = sender.charCodeAt(at)
+    if (code >= Char.Zero && code <= Char.Nine) digits[count++] = code
+    else if (code === Char.Plus) hasPlus = true
+    else if (code === Char.At) return Trait.EmailSender
+    // Direction marks and typographic spaces surround a copied number.
+    else if (code >= Char.CapitalA && code >> 8 !== 0x20 && code !== 0xa0)
+      hasLetters = true
+  }
+
+  if (hasLetters) return Trait.NamedSender
+  if (count === 0) return undefined
+  if (count <= LONGEST_SHORT_CODE) return Trait.ShortCodeSender
+
+  const start = digits[0] === Char.Zero && digits[1] === Char.Zero ? 2 : 0
+  const isNational = !hasPlus && (count <= NATIONAL_DIGITS || digits[start] === Char.Zero)
+  if (!isNational && !isHomeCode(tables, start)) return Trait.ForeignSender
+  const area = isNational ? 0 : start + 1
+  const isAmerican =
+    count - area === NATIONAL_DIGITS && (isNational || digits[start] === Char.One)
+  return isAmerican && isTollFree(digits, area)
+    ? Trait.TollFreeSender
+    : Trait.PersonalSender
+}
+
+function isHomeCode(tables: Tables, start: number): boolean {
+  for (let end = start + 1; end <= start + 3; end++) {
+    if ((key.setTo(digits, start, end).facts(tables) & Fact.HomeCallingCode) !== 0)
+      return true
+  }
+  return false
+}

@@ -1,0 +1,157 @@
+/**
+ * Folding turns a text into plain lower-case ASCII, and remembers where each character
+ * came from and how it was written:
+ *
+ *   "𝐏аy [.] Ñ"  →  chars "pay.n", marks [Styled, LookAlike, 0, LookAlike, Accented]
+ *
+ * The buffers are shared, as one text is judged at a time.
+ */
+import { FoldCell, FoldKind, type Tables } from "../rule-file/layout"
+import { Char, charSet } from "./characters"
+
+/** The longest SMS, in 255 parts, holds 39,015 characters. */
+export const MAX_TEXT_LENGTH = 40_000
+
+export const enum Mark {
+  Accented = 1 << FoldKind.Accented,
+  Styled = 1 << FoldKind.Styled,
+  LookAlike = 1 << FoldKind.LookAlike,
+  AfterInvisible = 1 << 4,
+  Capital = 1 << 5,
+  Disguise = Styled | LookAlike | AfterInvisible,
+}
+
+/** Readers may look this far past the end, and find `Char.End`. */
+const PADDING = 8
+// A ligature folds to two characters.
+export const FOLDED_CAPACITY = MAX_TEXT_LENGTH * 2 + PADDING
+
+export const chars = new Uint8Array(FOLDED_CAPACITY)
+export const marks = new Uint8Array(FOLDED_CAPACITY)
+/** Where each character starts in the text as written. */
+export const origins = new Uint16Array(FOLDED_CAPACITY)
+
+export const folded = {
+  source: "",
+  length: 0,
+  /** Every mark that the text has, `Capital` apart. */
+  marks: 0,
+}
+
+const IS_CLOSER = charSet(")]}>")
+const IS_OPENER = charSet("([{<")
+const WRITTEN_DOTS = [".", "dot", "punto"]
+
+export function foldText(tables: Tables, text: string): void {
+  const { foldPages, foldCells } = tables
+  const end = Math.min(text.length, MAX_TEXT_LENGTH)
+  let length = 0
+  let pending = 0
+  folded.source = text
+  folded.marks = 0
+
+  for (let at = 0; at < end; at++) {
+    let code = text.charCodeAt(at)
+    origins[length] = at
+    if ((code >= Char.A && code <= Char.Z) || code === Char.Space) {
+      marks[length] = pending
+      chars[length++] = code
+      pending = 0
+      continue
+    }
+
+    if (code >= 0xd800 && (code = text.codePointAt(at) as number) > 0xffff) at++
+    const cell = foldCells[(foldPages[code >> 8] << 8) | (code & 0xff)]
+    const kind = cell >> FoldCell.KindShift
+    const char = cell & FoldCell.CharMask
+    if (char === 0) {
+      if (kind === FoldKind.LookAlike) folded.marks |= pending = Mark.AfterInvisible
+      continue
+    }
+
+    if (kind !== FoldKind.Plain) folded.marks |= pending |= 1 << kind
+    const isCapital = char >= Char.CapitalA && char <= Char.CapitalZ
+    marks[length] = isCapital ? pending | Mark.Capital : pending
+    chars[length++] = isCapital ? char + 32 : char
+    const second = (cell >> FoldCell.CharBits) & FoldCell.CharMask
+    if (second !== 0) {
+      origins[length] = origins[length - 1]
+      marks[length] = pending
+      chars[length++] = second
+    } else if (char === Char.Dot) {
+      // "name .com" and "name. com" hide a link from filters, but not from readers.
+      const skip = text.charCodeAt(at + 1) === Char.Space ? 1 : 0
+      const follows = charBefore(length - 1) === Char.Space
+      if ((skip === 1 || follows) && startsWithCom(text, at + 1 + skip)) {
+        at += skip
+        if (follows) chars[--length - 1] = Char.Dot
+      }
+    } else if (IS_CLOSER[char] === 1) {
+      const dot = writtenDotBefore(length - 1)
+      if (dot >= 0) {
+        chars[dot] = Char.Dot
+        marks[dot] = Mark.LookAlike
+        length = dot + 1
+        if (text.charCodeAt(at + 1) === Char.Space) at++
+      }
+    }
+    pending = 0
+  }
+
+  origins[length] = end
+  for (let at = length; at < length + PADDING; at++) chars[at] = marks[at] = Char.End
+  folded.length = length
+}
+
+function startsWithCom(text: string, at: number): boolean {
+  return text.startsWith("com", at) && !(text.charCodeAt(at + 3) >= Char.CapitalA)
+}
+
+/** Where a "[.]" or " (dot)" that closes here starts, or -1. */
+function writtenDotBefore(closer: number): number {
+  for (let index = 0; index < WRITTEN_DOTS.length; index++) {
+    const opener = closer - WRITTEN_DOTS[index].length - 1
+    if (opener < 1 || IS_OPENER[chars[opener]] === 0) continue
+    if (readsAs(opener + 1, WRITTEN_DOTS[index])) {
+      return chars[opener - 1] === Char.Space ? opener - 1 : opener
+    }
+  }
+  return -1
+}
+
+export function readsAs(start: number, word: string): boolean {
+  if (start < 0) return false
+  for (let index = 0; index < word.length; index++) {
+    if (chars[start + index] !== word.charCodeAt(index)) return false
+  }
+  return true
+}
+
+export function charBefore(at: number): number {
+  return at > 0 ? chars[at - 1] : Char.End
+}
+
+export function isCapital(at: number): boolean {
+  return (marks[at] & Mark.Capital) !== 0
+}
+
+/** The marks of a stretch. Something invisible before its first character is outside it. */
+export function marksOf(start: number, end: number): number {
+  let found = marks[start] & ~Mark.AfterInvisible
+  for (let at = start + 1; at < end; at++) found |= marks[at]
+  return found
+}
+
+/** The end of the run of `members` that starts here. */
+export function endOfRun(start: number, members: Uint8Array): number {
+  let end = start
+  while (members[chars[end]] === 1) end++
+  return end
+}
+
+/** The start of the run of `members` that ends here, no earlier than `limit`. */
+export function startOfRun(end: number, members: Uint8Array, limit: number): number {
+  let start = end
+  while (start > limit && members[chars[start - 1]] === 1) start--
+  return start
+}

@@ -1,0 +1,178 @@
+/**
+ * Finds the rule word behind a broken spelling: "upd4te", "p@y", "PayPaI", "sus-pended",
+ * "ac count", "U S P S", or the "Citi" of "CitiAlert". It follows the trie, which dies out
+ * within a few characters, so its cost is bounded by the longest word in the rules.
+ */
+import { TRIE_ROOT, TrieRow, childOf } from "../rule-file/trie"
+import {
+  Char,
+  IS_DIGIT,
+  IS_LETTER,
+  IS_WORD_CHAR,
+  STANDS_FOR,
+  charSet,
+} from "./characters"
+import { Mark, chars, endOfRun, isCapital, marks } from "./fold"
+
+export const IS_JOINER = charSet(" \n-._*&/,+~|^:")
+
+const SHORTEST_PART = 4
+const SHORTEST_SPLIT_WORD = 5
+/** The most spaced letters taken as the ending of a stem. */
+const LONGEST_ENDING = 8
+
+const enum Repair {
+  Substituted = 1,
+  Joined = 2,
+  JoinedOverSpace = 4,
+  /** Some piece is longer than one character. */
+  LongPiece = 8,
+}
+
+export const mended = { signals: 0, end: 0, isDisguised: false }
+
+let trie: Uint16Array = new Uint16Array(0)
+let wordStart = 0
+
+/** Fills `mended` with the longest word that starts here. `mended.signals` is 0 for none. */
+export function mendWord(words: Uint16Array, start: number): void {
+  trie = words
+  wordStart = start
+  mended.signals = 0
+  mended.end = start
+  follow(TRIE_ROOT, start, start, 0, 0)
+}
+
+/** The signals of exactly this stretch as a word, or 0. */
+export function wordAt(words: Uint16Array, start: number, end: number): number {
+  let node = TRIE_ROOT
+  for (let at = start; at < end; at++) {
+    const child = childOf(words, node, chars[at])
+    if (child === 0) return words[node + TrieRow.Stem]
+    node = child
+  }
+  return words[node + TrieRow.Whole]
+}
+
+function follow(
+  node: number,
+  at: number,
+  pieceStart: number,
+  stemBeforePiece: number,
+  repairs: number
+): void {
+  for (; node !== 0; at++) {
+    const char = chars[at]
+    if (STANDS_FOR[char] !== 0 || marks[at] !== 0) {
+      substitute(node, at, pieceStart, stemBeforePiece, repairs)
+    }
+
+    if (IS_WORD_CHAR[char] === 1) {
+      if (at > pieceStart) {
+        repairs |= Repair.LongPiece
+        if (startsNewPart(at)) offer(trie[node + TrieRow.Whole], at, pieceStart, repairs)
+      }
+      const child = childOf(trie, node, char)
+      const stem = trie[node + TrieRow.Stem]
+      if (child === 0 && stem !== stemBeforePiece) {
+        offer(stem, endOfRun(at, IS_WORD_CHAR), pieceStart, repairs)
+      }
+      node = child
+      continue
+    }
+
+    if (at === pieceStart) return
+    const stem = trie[node + TrieRow.Stem]
+    const whole = trie[node + TrieRow.Whole]
+    const isSpelledOut = (repairs & (Repair.Joined | Repair.LongPiece)) === Repair.Joined
+    if (whole !== stemBeforePiece) {
+      offer(
+        whole,
+        isSpelledOut && stem !== 0 ? endOfSpelling(at) : at,
+        pieceStart,
+        repairs
+      )
+    }
+    if (IS_JOINER[char] === 0) return
+    repairs |= char <= Char.Space ? Repair.Joined | Repair.JoinedOverSpace : Repair.Joined
+    // "U. S. P. S." has two characters between its letters.
+    if (char > Char.Space && chars[at + 1] === Char.Space && at === pieceStart + 1) {
+      repairs |= Repair.JoinedOverSpace
+      at++
+    }
+    pieceStart = at + 1
+    stemBeforePiece = stem
+  }
+}
+
+/** Goes on with each letter that the character here may stand for. */
+function substitute(
+  node: number,
+  at: number,
+  pieceStart: number,
+  stemBeforePiece: number,
+  repairs: number
+): void {
+  const char = chars[at]
+  const isStroke = char === Char.I || char === Char.L
+  if (isStroke && (marks[at] & (Mark.LookAlike | Mark.Styled)) === 0) {
+    // Only a capital I passes for an l, and only a lower-case word gives it away.
+    if (
+      char === Char.L ||
+      (at > wordStart && isCapital(at - 1) && chars[at - 1] !== Char.I)
+    ) {
+      if (char === Char.L || IS_LETTER[chars[at + 1]] === 0 || isCapital(at + 1)) return
+    }
+  }
+  const letter = isStroke ? Char.I : STANDS_FOR[char]
+  if (letter === 0) return
+  if (char === Char.Bang && IS_LETTER[chars[at + 1]] === 0) return
+
+  const now = repairs | Repair.Substituted | (at > pieceStart ? Repair.LongPiece : 0)
+  if (letter !== char) {
+    follow(childOf(trie, node, letter), at + 1, pieceStart, stemBeforePiece, now)
+  }
+  if (letter === Char.I && char !== Char.L) {
+    follow(childOf(trie, node, Char.L), at + 1, pieceStart, stemBeforePiece, now)
+  }
+}
+
+/** The "A" of "CitiAlert", or the "8" of "call8005550142". */
+function startsNewPart(at: number): boolean {
+  if (at - wordStart < SHORTEST_PART || IS_LETTER[chars[at - 1]] === 0) return false
+  return isCapital(at)
+    ? !isCapital(at - 1)
+    : IS_DIGIT[chars[at]] === 1 && IS_DIGIT[chars[at + 1]] === 1
+}
+
+/** Takes the "e d" of "s u s p e n d e d", unless the spacing runs on into other words. */
+function endOfSpelling(stemEnd: number): number {
+  const joiner = chars[stemEnd - 2]
+  let end = stemEnd
+  while (
+    chars[end] === joiner &&
+    IS_WORD_CHAR[chars[end + 1]] === 1 &&
+    IS_WORD_CHAR[chars[end + 2]] === 0
+  ) {
+    end += 2
+    if (end - stemEnd > LONGEST_ENDING * 2) return stemEnd
+  }
+  return end
+}
+
+function offer(signals: number, end: number, lastPiece: number, repairs: number): void {
+  if (signals === 0 || end <= mended.end) return
+  const isSpelledOut = (repairs & (Repair.Joined | Repair.LongPiece)) === Repair.Joined
+  if (!isSpelledOut && (repairs & Repair.JoinedOverSpace) !== 0) {
+    // "con firma" is two words, where "con firmar" may not be; only a fragment tells.
+    const firstEnd = endOfRun(wordStart, IS_WORD_CHAR)
+    const isTwoWords =
+      wordAt(trie, lastPiece, end) !== 0 && wordAt(trie, wordStart, firstEnd) !== 0
+    if (isTwoWords || end - wordStart <= SHORTEST_SPLIT_WORD) return
+  }
+  mended.signals = signals
+  mended.end = end
+  mended.isDisguised = isSpelledOut
+    ? end - wordStart >= SHORTEST_PART * 2 - 1
+    : (repairs & Repair.Substituted) !== 0 && end - wordStart >= SHORTEST_PART
+}
