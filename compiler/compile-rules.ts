@@ -1,0 +1,60 @@
+import { domainToUnicode } from "node:url"
+import type { Tier } from "../engine"
+import { resolveRules } from "./resolve-rules"
+import { dayOfVersion, type RuleSources } from "./sources/read-rule-sources"
+import { buildFactTable } from "./tables/fact-table"
+import { buildFoldTable } from "./tables/fold-table"
+import { buildHashTable } from "./tables/hash-table"
+import { buildLetterPairs, buildLinkWords } from "./tables/link-word-tables"
+import { buildSignalTables } from "./tables/signal-tables"
+import { writeRuleFile, type Stamp } from "./write-rule-file"
+
+export interface CompileOptions extends Partial<Stamp> {
+  tier?: Tier
+  /** Lower-case ASCII hosts. Each covers its subdomains. */
+  listedDomains?: Iterable<string>
+  /** E.164 */
+  reportedNumbers?: Iterable<string>
+}
+
+/** With no options this is the bundled file, the same bytes every time. */
+export function compileRules(
+  sources: RuleSources,
+  options: CompileOptions = {}
+): Uint8Array {
+  const {
+    tier = "free",
+    version = sources.version,
+    builtAt = new Date(dayOfVersion(sources.version)),
+    listedDomains = [],
+    reportedNumbers = [],
+  } = options
+
+  const graph = resolveRules(sources)
+  const domains = [...new Set([...sources.hosts.listed, ...listedDomains])]
+  // The engine has no Punycode, so it looks a host up in the form that it was written in.
+  const international = domains.filter((domain) => domain.includes("xn--"))
+  const listed = buildHashTable([...domains, ...international.map(domainToUnicode)])
+  const ruleCount =
+    sources.rules.filter(({ weight }) => weight > 0).length + domains.length
+
+  return writeRuleFile(
+    { tier, version, builtAt, ruleCount },
+    {
+      ...buildFoldTable(),
+      ...buildSignalTables(graph),
+      ...buildFactTable(sources),
+      linkWords: buildLinkWords(sources),
+      letterPairs: buildLetterPairs(sources),
+      listedBuckets: listed.buckets,
+      listedChecks: listed.checks,
+      reportedNumbers: packNumbers(reportedNumbers),
+    }
+  )
+}
+
+/** The call directory needs them in ascending order, with no repeats. */
+function packNumbers(numbers: Iterable<string>): Uint8Array {
+  const sorted = BigInt64Array.from(new Set(numbers), (number) => BigInt(number)).sort()
+  return new Uint8Array(sorted.buffer)
+}

@@ -1,0 +1,5 @@
+export { compileRules, type CompileOptions } from "./compile-rules"
+export { readRuleSources, type RuleSources } from "./sources/read-rule-sources"
+export { RuleSourceError } from "./sources/source-lines"
+export { falseMatchChance } from "./tables/hash-table"
+export { restampRuleFile } from "./write-rule-file"

@@ -1,0 +1,102 @@
+/**
+ * pattern = phrase ("|" phrase)*
+ * phrase  = ["!"] term ([".." N] term)*
+ * term    = word | stem"*" | "@"list | "<"trait">" | "(" pattern ")"
+ */
+import { Trait } from "../../engine/traits"
+import { RuleSourceError, plainWords, type Place } from "./source-lines"
+
+export const LONGEST_GAP = 40
+const SHORTEST_STEM = 3
+
+export type Pattern =
+  | { type: "word" | "stem"; text: string }
+  | { type: "trait"; trait: Trait }
+  | { type: "list"; name: string; place: Place }
+  | { type: "any"; options: Pattern[] }
+  | {
+      type: "after" | "notAfter"
+      left: Pattern
+      gap: number
+      right: Pattern
+      place: Place
+    }
+
+const TRAITS = new Map(
+  Object.entries(Trait)
+    .filter((entry): entry is [string, Trait] => typeof entry[1] === "number")
+    .map(([name, trait]) => [name.replace(/\B[A-Z]/g, "-$&").toLowerCase(), trait])
+)
+
+export function phraseOf(words: string[], place: Place): Pattern {
+  return words
+    .map((text): Pattern => ({ type: "word", text }))
+    .reduce((left, right) => ({ type: "after", left, gap: 0, right, place }))
+}
+
+export function parsePattern(source: string, place: Place): Pattern {
+  const tokens = source.match(/[()|!]|[^\s()|!]+/g) ?? []
+  let at = 0
+
+  function fail(cause: string): never {
+    throw new RuleSourceError(place, cause)
+  }
+
+  function take(token: string): boolean {
+    if (tokens[at] !== token) return false
+    at++
+    return true
+  }
+
+  function endsPhrase(): boolean {
+    return at === tokens.length || tokens[at] === "|" || tokens[at] === ")"
+  }
+
+  function options(): Pattern {
+    const found = [phrase()]
+    while (take("|")) found.push(phrase())
+    return found.length === 1 ? found[0] : { type: "any", options: found }
+  }
+
+  function phrase(): Pattern {
+    if (take("!"))
+      return { type: "notAfter", left: term(), gap: gap(), right: phrase(), place }
+    let left = term()
+    while (!endsPhrase()) left = { type: "after", left, gap: gap(), right: term(), place }
+    return left
+  }
+
+  function gap(): number {
+    if (!tokens[at]?.startsWith("..")) return 0
+    const token = tokens[at++]
+    const words = Number(token.slice(2))
+    if (/^\.\.\d+$/.test(token) && words <= LONGEST_GAP) return words
+    return fail(`"${token}" is not a gap: write ..N, with N up to ${LONGEST_GAP}`)
+  }
+
+  function term(): Pattern {
+    if (endsPhrase()) fail(`a word is missing in "${source}"`)
+    const token = tokens[at++]
+    if (token === "(") {
+      const inner = options()
+      return take(")") ? inner : fail(`a "(" is never closed in "${source}"`)
+    }
+    if (token.startsWith("@"))
+      return { type: "list", name: token.slice(1).toLowerCase(), place }
+    if (token.startsWith("<")) {
+      const trait = TRAITS.get(token.slice(1, -1).toLowerCase())
+      return trait ? { type: "trait", trait } : fail(`${token} is not a trait`)
+    }
+
+    const [text, ...more] = plainWords(token)
+    if (!/^[\p{L}\p{M}\d'’]+\*?$/u.test(token) || text === undefined || more.length > 0) {
+      fail(`"${token}" is not a word: use letters and digits, with * only at the end`)
+    }
+    if (!token.endsWith("*")) return { type: "word", text }
+    if (text.length >= SHORTEST_STEM) return { type: "stem", text }
+    return fail(`the stem "${token}" needs at least ${SHORTEST_STEM} letters`)
+  }
+
+  const pattern = options()
+  return at === tokens.length ? pattern : fail(`a ")" closes nothing in "${source}"`)
+}

@@ -1,0 +1,87 @@
+import { parsePhoneNumberWithError } from "libphonenumber-js"
+import { LONGEST_NEAR_NAME, SHORTEST_NEAR_NAME } from "../../engine/links/link-words"
+import { Fact, type Tables } from "../../engine/rule-file/layout"
+import type { RuleSources } from "../sources/read-rule-sources"
+import { buildHashTable } from "./hash-table"
+import { skeletonOf } from "./link-word-tables"
+import { publicSuffixes } from "./public-suffixes"
+
+export function buildFactTable(
+  sources: RuleSources
+): Pick<Tables, "factBuckets" | "factChecks" | "factFlags"> {
+  const { hosts, endings, organisations } = sources
+  const facts = new Map<string, number>()
+  function add(keys: string[], flags: number): void {
+    // A later role replaces an earlier one.
+    const kept = flags & Fact.Role ? ~Fact.Role : ~0
+    for (const key of keys) facts.set(key, ((facts.get(key) ?? 0) & kept) | flags)
+  }
+
+  const { rules, exceptions } = publicSuffixes()
+  for (const { suffix, isPrivate } of rules) {
+    const base = suffix.replace(/^\*\./, "")
+    const isRestricted = hosts.restricted.some((ending) => base.endsWith(`.${ending}`))
+    const role = isPrivate && !isRestricted ? Fact.SharedHost : 0
+    add([base], (base === suffix ? Fact.Suffix : Fact.Wildcard) | role)
+  }
+  add(
+    exceptions.map(({ suffix }) => suffix),
+    Fact.NotSuffix
+  )
+
+  add(endings.usual, Fact.Suffix | Fact.UsualEnding)
+  add(endings.risky, Fact.Suffix | Fact.RiskyEnding)
+  add(endings.sure, Fact.Suffix | Fact.SureEnding)
+  add([...hosts.restricted, ...hosts.knownServices], Fact.Known)
+  add(
+    organisations.flatMap(({ domains }) => domains),
+    Fact.Known
+  )
+  add(hosts.sharedHosts, Fact.Suffix | Fact.SharedHost)
+  add(hosts.shorteners, Fact.Shortener)
+  add(hosts.chatHosts, Fact.ChatHost)
+
+  add(sources.linkWords.cues, Fact.LinkCue)
+  add(sources.homeCallingCodes, Fact.HomeCallingCode)
+  add(
+    organisations.flatMap(({ names }) => names.flatMap(nearSpellings)),
+    Fact.NearName
+  )
+  add(
+    organisations.flatMap(({ numbers }) => numbers.flatMap(dialledForms)),
+    Fact.OwnPhone
+  )
+
+  const { buckets, checks, order } = buildHashTable([...facts.keys()])
+  const flags = [...facts.values()]
+  return {
+    factBuckets: buckets,
+    factChecks: checks,
+    factFlags: Uint16Array.from(order, (index) => flags[index]),
+  }
+}
+
+/** The name with each letter but the first left out. */
+function nearSpellings(name: string): string[] {
+  const letters = skeletonOf(name)
+  if (letters.length < SHORTEST_NEAR_NAME || letters.length > LONGEST_NEAR_NAME) return []
+  const shortened = [...letters].map(
+    (_, at) => letters.slice(0, at) + letters.slice(at + 1)
+  )
+  // Among five-letter words, near misses happen by chance.
+  return [
+    letters,
+    ...shortened.slice(1).filter(({ length }) => length >= SHORTEST_NEAR_NAME),
+  ]
+}
+
+function dialledForms(e164: string): string[] {
+  const number = parsePhoneNumberWithError(e164)
+  const national = number.formatNational().replace(/\D/g, "")
+  return [
+    e164.slice(1),
+    number.nationalNumber,
+    national,
+    number.countryCallingCode + national,
+  ]
+}

@@ -1,0 +1,49 @@
+import { TRIE_ROOT, TrieRow } from "../../engine/rule-file/trie"
+import { sixteenBits } from "./sixteen-bits"
+
+const ASCII = 128
+
+interface Node {
+  prefix: string
+  children: Map<number, Node>
+}
+
+/** `valuesOf` gives the `Whole` and `Stem` values for each prefix of each word. */
+export function buildTrie(
+  words: Iterable<string>,
+  valuesOf: (prefix: string) => [whole: number, stem: number]
+): Uint16Array {
+  const root: Node = { prefix: "", children: new Map() }
+  for (const word of [...words].sort()) {
+    let node = root
+    for (const letter of word) {
+      const char = letter.charCodeAt(0)
+      if (!node.children.has(char)) {
+        node.children.set(char, { prefix: node.prefix + letter, children: new Map() })
+      }
+      node = node.children.get(char) as Node
+    }
+  }
+
+  const rows: number[][] = []
+  let firstFree = ASCII
+  function place(node: Node, row: number): void {
+    const chars = [...node.children.keys()]
+    while (rows[firstFree]) firstFree++
+    let base = chars.length > 0 ? firstFree - chars[0] : 0
+    while (chars.some((char) => rows[base + char])) base++
+    rows[row] = [base, rows[row][TrieRow.Parent], ...valuesOf(node.prefix)]
+    for (const char of chars) rows[base + char] = [0, row]
+    // Depth first, so that the rows of one word lie close together.
+    for (const [char, child] of node.children) place(child, base + char)
+  }
+  const rootRow = TRIE_ROOT / TrieRow.Size
+  rows[rootRow] = [0, 0]
+  place(root, rootRow)
+
+  const padded = Array.from({ length: rows.length + ASCII }, (_, row) => rows[row])
+  return sixteenBits(
+    "words",
+    padded.flatMap((row) => row ?? [0, 0, 0, 0])
+  )
+}

@@ -1,0 +1,80 @@
+# Fake bank, card, account and tech-support alerts.
+
+list account
+  account | accounts | acct | acc | accnt | acount | a c | card | cards | debit | credit | visa | atm | access
+  banking | profile | wallet | id | login | membership | subscription | sim | password | funds | assets
+  mailbox | storage | netbanking | app | services
+
+list locked
+  lock | locked | locks | block | blocked | blocking | suspend* | suspension | restrict* | disabl* | deactivat*
+  frozen | freeze | limited | limitation | terminat* | compromis* | flagged | flag | paused | barred | revoked
+  on hold | a hold | hacked | breached | cloned | closure | deleted | deletion | inactive | dormant | blacklisted
+
+list account-locked
+  @account ..6 @locked
+  @locked ..4 (account | accounts | acct | card | access | banking | profile | wallet | id)
+  (temporar* | permanent*) ..1 @locked | locked out
+  (account | card | profile) ..4 (closed | at risk | under review | expired)
+
+list lock-threat
+  (avoid | prevent | risk | result in | lead to) ..4 (@locked | cancellation | interruption | loss | losing | closing)
+  (will | may | shall | would) ..2 (be | get | remain) ..2 (@locked | closed | cancelled | canceled | lost | removed | erased | forfeited)
+  failure to ..2 (do | verify | update | confirm | respond | comply | complete | act | pay)
+  (keep | continue) ..3 (account | using) ..3 (open | active | account | service*)
+
+list strange-activity
+  (unusual | suspicious | unauthori* | unrecogni* | irregular | abnormal | fraudulent | strange | illegal | unknown | unverified) ..3 (activit* | transaction* | login* | log | logon | sign | signin | access | attempt* | charge* | payment* | purchase* | transfer* | device | withdrawal* | location | use | usage)
+  security (reason* | concern* | issue* | breach | risk | purposes | measure* | check) | for your (security | protection | safety)
+  (someone | somebody) ..4 (tried | trying | attempt* | access* | logged | signed | used | using | changed)
+  (detect* | notic* | identified) ..4 (problem | issue | error | fraud | activity)
+
+list new-device
+  new ..1 (device | payee | recipient | beneficiary | login | signin | sign in | location | direct debit | standing order | browser)
+  (payee | device | recipient | beneficiary) ..6 (added | add | paired | pairing | registered | linked | request* | created | set up)
+  (login | log in | signin | sign in | logged in | signed in | accessed) ..2 (attempt* | from | detected)
+  (password | email | phone number | address | pin | passcode) ..3 (changed | reset | change request)
+  (sim | number) ..2 (swap | port | transfer) | (recovery | reset | port) request
+
+list not-you
+  (if | was) ..3 (not | wasnt | isnt | werent | nt) ..2 (you | yours | u) | not (you | u)
+  (didnt | did not | did nt | dont | do not | havent | have not | never) ..1 (authori* | recogni* | request* | make | made | initiate* | place* | attempt* | approve* | order* | do this | perform* | add | purchase*)
+  if ..2 (unrecogni* | unauthori* | incorrect | fraud*) | (was | is) (this | it | that) you | not (authori* | recogni*)
+
+list cancel-charge
+  to (cancel | dispute | reverse | decline | reject | deny | void)
+  (cancel | stop | block | dispute | reverse | report) (it | this | them | the | now | here | immediately | payment | order | transaction)
+  (cancel* | refund | dispute*) ..3 (call | contact | visit | via | click | at)
+
+list charged
+  (payment | purchase | charge | transaction | transfer | withdrawal | wire | order | debit | zelle) ..5 <amount>
+  <amount> ..5 (charged | debited | deducted | withdrawn | billed | purchase | charge | transfer | transaction | attempted | pending | payment to)
+  (charged | debited | billed | sent | spent | paid | bought | authorized | authorised) ..4 <amount>
+  (withdrawal | transfer | payment | wire) ..6 (initiated | pending | requested | attempted | being | scheduled | processing | in progress)
+
+list verify-details
+  (verif* | confirm* | updat* | validat* | authenticat* | review | reconfirm | reverify | complete | provide | submit | enter | fill) ..3 (identity | details | detail | information | info | informations | credentials | account | accounts | billing | kyc | pan | yourself | ownership | records | data | wallet)
+  (identity | account | security | details | id) (verification | validation | confirmation | update)
+  (verification | validation | update) ..2 (required | needed | pending | failed | incomplete)
+  (unable | could not | couldnt | cannot | cant | failed) ..2 (verify | validate | confirm)
+  (to | please | must | and) (verify | validate | authenticate | reverify) | verify (now | here | at | it)
+
+list restore-access
+  restore | reactivat* | re activate | unlock | unblock* | regain | reinstate | unfreeze | unsuspend
+  (remove | lift | release) ..2 (hold | restriction* | limit* | block | suspension | funds)
+  (secure | protect | recover) your ..1 (account | card | funds | wallet | assets | money | data)
+
+list sign-in
+  login | logon | signin | (log | sign) (in | on | into)
+
+list new-security
+  (new | latest | mandatory | upgraded) ..2 (security | regulation* | terms | firmware) | kyc | 2fa
+  (system | security | server | database) (upgrade | maintenance | error | migration) | data breach
+
+list device-infected
+  virus* | malware | spyware | trojan | ransomware | infected | hacker* | malicious
+  (computer | device | phone | iphone | pc | laptop | router | ip | network | windows) ..5 (hacked | compromis* | at risk | breached | exposed)
+  (windows | antivirus | firewall | protection) ..3 (expired | suspend* | disabled | license | licence)
+  (icloud | cloud | photos) ..6 (full | deleted | erased | lost) | (lost | missing) (iphone | ipad) ..5 (found | located)
+
+list bank-word
+  bank | banking | credit union | fcu | debit card | credit card | atm card

@@ -1,0 +1,71 @@
+# English words that every subject uses.
+
+list call-word
+  call | calling | callback | ring | phone | dial | tel | telephone | ph | contact | reach | speak | talk
+  helpline | hotline | helpdesk | desk | line | support | care | whatsapp | text | txt | message | sms
+  toll free | customer service | enquiries | agent
+
+list reference-word
+  order | tracking | ref | reference | invoice | account | acct | case | claim | policy | ticket | id
+  confirmation | code | pin | otp | member | booking | rx | prescription | shipment | parcel | package
+
+list spelt-digit
+  zero | one | two | three | four | five | six | seven | eight | nine
+
+list urgent
+  urgent | urgently | urgency | immediately | immediate | imediately | immediatly | asap | at once
+  right away | straight away | straightaway | without delay | as soon as possible
+  act (now | fast | quickly) | final (notice | warning | attempt) | last warning
+
+list hurry
+  (call | ring | phone | contact | dial | pay | claim | verify | act | respond | click) ..4 (now | today)
+  within ..1 (<digits> | 24hrs | 48hrs | 24h | 48h | 12hrs) | in the next ..1 (hour* | minutes)
+  (before | by) (midnight | end of day | tonight) | last chance | time sensitive | promptly | hurry
+  (expires | expire | expiring | ends | closes) ..1 (today | tonight | soon) | action (required | needed)
+
+list alarm-heading
+  <start> ..3 (alert | alerts | alrt | warning | attention | attn | notice | notification | important)
+  (security | fraud | account | banking) (alert | notice | warning | notification | update | message)
+
+list stock-greeting
+  (dear | valued | esteemed | loyal) ..2 (customer* | costomer | user | users | client | member | cardholder | holder | taxpayer | winner | citizen | subscriber | beneficiary)
+
+list follow-link
+  (click* | tap | follow* | press | open | use | using | via | visit*) ..3 (link | url | here | below)
+  (secure | following | official) (link | portal | page | form | website) | link below | kindly
+
+list helpdesk
+  (fraud | refund | billing | security | cancellation* | support | claims | resolution | technical | help | recovery | verification | legal) (desk | dept | department | team | line | center | centre | unit | division | specialist | officer | agent)
+  (call | contact | reach) ..2 (support | helpline | helpdesk | agent | specialist | technician | officer | representative | executive)
+  (speak | talk) (to | with) ..2 (agent | specialist | officer | advisor | adviser | technician)
+  customer (care | support) | toll free | helpdesk | helpline | press (1 | one)
+
+list asks-answer
+  reply | respond | (text | txt | message | msg | whatsapp | email | contact) (me | us | back | him | her)
+  (send | text | give | provide | tell | forward | read | share) ..1 (me | us | your | the | back | it | a photo)
+  let me know | get back to | interested
+
+list reopen-trick
+  (reply | respond | send | type | text) ..2 (y | 1 | yes | ok | a) ..12 (reopen* | re open | exit | activat* link)
+  (reopen* | re open | open) ..4 (message | sms | text | link) ..6 (activat* | enable | again)
+  (copy | paste) ..5 (safari | browser) | (exit | close) ..5 (reopen* | re open)
+
+list asks-secret
+  !(never | not | dont | wont) ..6 (reply | respond | text | send | provide | give | enter | read | tell | forward | confirm | verify | need | ready) ..6 @secret
+  (have | with) your ..2 (card | ssn | pin) ..3 (ready | hand | handy)
+
+list secret
+  pin | cvv | ssn | password | passcode | (social security | card | routing | medicare | insurance | beneficiary) number
+  sort code | maiden name | memorable word | (bank | banking | card | debit | credit card) (details | info | information)
+  (seed | recovery | secret) phrase | 16 digit | (digit | digits) (code | number) | code ..2 (sent | received | receive | get | got)
+  photo of ..3 (card | id | license | licence | passport) | (online | banking) (username | login)
+
+list odd-payment
+  (pay* | buy | purchase | send | get | need | grab | accept* | by | with | via | in | using) ..4 (gift (card | cards) | giftcard* | bitcoin | btc | usdt | crypto | moneypak | moneygram | western union | prepaid | green dot)
+  (apple | itunes | steam | google play | amazon | target | vanilla) ..1 (cards | vouchers) | scratch ..4 (codes | back)
+  pay* ..2 (by | with | via | through) (zelle | cash app | cashapp | wire) | (safe | secure | holding) (account | wallet)
+  cashiers check | courier ..3 collect
+
+list secrecy
+  (dont | not) (tell | mention | discuss) ..3 (anyone | anybody | mom | mum | dad | family | staff | bank)
+  between us | keep ..3 (secret | quiet | confidential | private) | discreet* | tell no one | gag order

@@ -1,0 +1,28 @@
+# "Mum, this is my new number", and other pleas from someone who claims to be close.
+
+list relative
+  <start> ..3 (mum | mom | mam | mummy | mommy | mama | mother | dad | daddy | papa | father | grandma | grandpa | granny | gran | nan | nana | nanny | grandad | granddad | grandmother | grandfather | auntie | aunt | uncle)
+  (its | this is | im) your ..1 (son | daughter | grandson | granddaughter | grandchild | nephew | niece | child | eldest | oldest | youngest | favorite | favourite)
+
+list phone-lost
+  (phone | phones | mobile | cell | iphone | screen) ..5 (broke* | smashed | lost | stolen | died | dead | damaged | cracked | water | toilet | sink | bath | repair* | not working | stopped working | wont turn)
+  (broke* | smashed | lost | dropped | damaged | cracked) ..2 (phone | mobile | cell | iphone)
+  (friends | mates | borrowed | colleagues | someone elses | spare | old) (phone | mobile) | on a friends
+
+list new-number
+  (new | temporary | temp | other | different) (number | no | num | phone) | changed ..2 (number | phone | provider*) | (save | delete) ..2 (number | old one)
+
+list asks-money
+  (pay | paying | settle | cover) ..3 (bill | bills | invoice | rent | something | it for me | fine | fee) | (help | need) ..4 (payment | payments | bill | money | cash | <amount>)
+  (send | transfer | lend | loan | wire | zelle | venmo | borrow | spot) ..3 (money | cash | <amount> | <digits> | funds)
+  pay ..2 back | (cant | cannot | unable to | locked out) ..4 (bank* | account) | bail
+
+list asks-favour
+  (need | do me | ask | have) ..2 (favor | favour) | need ..1 help | can you help | its (urgent | important)
+
+list text-me
+  (text | txt | message | msg | whatsapp | contact | reach) ..2 (me | back | this number | new number) | (send | drop) me ..2 (message | text | whatsapp)
+
+list in-trouble
+  (im | i am | ive been | i got | i was | i had) ..3 (trouble | arrested | jail | accident | crash | stranded | stuck | mugged | robbed | detained)
+  (cant | cannot | unable to) (talk | call | speak) | (dont | do not) call | (mic | microphone | speaker) ..3 (broke* | work*)

@@ -1,0 +1,28 @@
+# Threats and promises in the name of the government.
+
+list benefit-offer
+  (tax | hmrc | irs | government | federal | state | council) ..3 (refund | rebate | grant | credit | relief | repayment | reimbursement)
+  stimulus | economic impact | (relief | support | hardship | inflation | living | fuel | heating | energy | covid) ..1 (payment* | check* | fund* | grant* | allowance | rebate | subsidy | scheme)
+  (unclaimed | unemployment | pending) ..1 (benefit* | funds | money | refund | property) | (senior | federal | free) grant*
+  (flex | grocery | food | spending) ..1 (card | allowance) | subsidy
+
+list eligible
+  eligible | entitled | qualify | qualified | qualifies | you are (due | owed) | youre (due | owed) | underpaid | overpaid | overcharged
+
+list arrest-threat
+  warrant | warrants | arrest* | jail | detained | deport* | prison | custody | contempt | subpoena* | indict*
+  money laundering | (criminal | federal) (charge* | investigation | case | complaint | activity) | (tax | identity) (fraud | evasion)
+  (missed | failed | failure) ..4 (jury | appear) | (lawsuit | case | complaint | charges) ..4 (against you | your name | filed)
+  (drugs | narcotics | contraband | illegal) ..5 (name | parcel | package) | removal (proceedings | order)
+
+list papers-at-risk
+  (social security | ssn | national insurance | medicare | medicaid | benefits | pension | visa | green card | immigration | ebt | snap | coverage) ..7 (suspend* | suspension | cancel* | terminat* | revok* | compromis* | frozen | blocked | locked | lapse | stopped | deactivat* | misused | on hold | flagged)
+  (new | replacement | updated | plastic | chip) ..1 (medicare | social security | nhs | health) card
+
+list health-bait
+  (covid | vaccine | vaccination | nhs | digital) ..1 (pass | passport | certificate) | (order | apply | book) ..4 (test kit | pcr)
+  (close contact | been near | in contact | exposed) ..6 (positive | omicron | variant | covid)
+  (free | no cost) ..4 (brace* | scooter | monitor | testing | alert device) | (brace | braces) ..4 (free | no cost)
+
+list official-title
+  officer | sgt | sergeant | deputy | detective | inspector | marshal* | sheriff* | special agent | badge | fraud squad | enforcement

@@ -1,0 +1,55 @@
+# Payment demands: tolls, fines, utilities, failed payments and fake invoices.
+
+list owed
+  unpaid | outstanding | overdue | past due | unsettled | delinquent | owe | owes | owed | arrears | nonpayment | non payment
+
+list toll-owed
+  (@owed | pay | settle | pending | missed | unresolved | evasion) ..5 (toll | tolls | tollway | turnpike | crossing | congestion)
+  (toll | tolls | tollway | turnpike) ..5 (@owed | balance | bill | invoice | violation* | notice | due | fee | fees | charge* | payment | evasion | debt | trip | services)
+
+list fine-owed
+  (traffic | parking | speeding | moving | camera) ..1 (ticket* | fine | fines | violation* | citation* | penalty | offence* | offense* | infraction* | charge)
+  penalty charge | pcn | (@owed | pay | settle) ..2 (fine | fines | citation* | ticket | penalty)
+  (vehicle | car | road) tax ..6 (@owed | failed | expired | due) | untaxed
+
+list penalty-threat
+  (legal | enforcement | court | further) (action | proceedings | consequences) | prosecut* | bailiff* | garnish* | lien | levy | lawsuit | sued
+  (license | licence | registration | privileges) ..6 (suspend* | suspension | revok* | revocation | hold | cancel*)
+  (suspend* | suspension | revok*) ..4 (license | licence | registration | driving)
+  credit (score | rating | report | bureau*) | (report* | refer*) ..3 (dmv | collection*) | impound* | seiz*
+  (additional | excessive | increased | further | extra) ..1 (fees | penalt* | fines | charges) | penalties
+
+list cut-off
+  (power | electric* | gas | water | energy | supply | service | meter | line) ..7 (disconnect* | shut off | shutoff | cut | terminated | turned off)
+  disconnection | shutoff | (technician | crew | truck) ..6 (disconnect* | shut | remove)
+
+list within-the-hour
+  (in | within) ..2 (30 | 45 | 60 | 20 | 15 | 40 | 90) (min | mins | minutes) | within ..1 hour | (in | within) ..1 (1 | 2 | one | two) (hour | hours | hr | hrs)
+  (disconnect* | shut off | cut | cut off | suspended | terminated) ..2 (today | tonight)
+
+list payment-failed
+  (payment | billing | autopay | renewal | card | direct debit) ..5 (failed | declined | unsuccessful | rejected | not processed | problem | issue | error)
+  (unable | couldnt | could not | cant | cannot | failed | trouble | not able) ..3 (process* | authori* | charge | bill | collect | renew | validate | take) ..4 (payment | bill | billing | card | subscription | membership | account)
+  (problem | issue | trouble | error) ..4 (payment | billing) | (failed | declined) payment
+
+list update-card
+  (updat* | confirm | verify | reenter | re enter | renew) ..3 (payment | billing | card | bank | banking)
+
+list pay-demand
+  (pay | settle) ..3 (now | today | here | immediately | online | at | fee | balance | amount) | make ..2 payment | complete ..2 payment
+
+list auto-renewed
+  (subscription | plan | membership | protection | license | licence | antivirus | contract) ..7 (renew* | charged | debited | billed | activated)
+  auto (renew* | debit*) | autorenew* | renewal ..4 (<amount> | processed | successful | completed)
+  (thanks | thank you) for ..2 (order | purchase | payment | renew* | subscri*) | order ..4 (placed | confirmed)
+  (invoice | receipt) ..8 <amount>
+
+list dear-item
+  iphone* | macbook* | ipad* | airpods | playstation | ps5 | xbox | galaxy | laptop | oled | smart tv | apple watch | dyson
+  bitcoin | btc | eth | ethereum | usdt | crypto* | gift (card | cards) | giftcard* | firearm* | rolex
+
+list refund-line
+  refund* | reimburs* | money back | cancellation
+
+list warranty
+  (vehicle* | car* | auto | extended | home | factory) ..2 (warranty | coverage) ..6 (expir* | lapse* | end*)

@@ -1,0 +1,23 @@
+# What real urgent texts are about. scoring/ways.rules says how little these can excuse.
+
+list care
+  doctor* | dr | gp | nurse* | hospital* | clinic* | surgery | surgeon | surgical | medical | patient | patients | physician | pharmac* | chemist
+  prescription* | medication* | medicine* | meds | insulin | dose | dosage | lab | labs | biopsy | scan | mri | x ray | results | blood | inr
+  dialysis | chemo* | cardiolog* | oncolog* | radiolog* | dental | dentist | therapy | therapist | hospice | ward | icu | er | ambulance | paramedic*
+  appointment* | appt | procedure | operation | transplant | oxygen | pacemaker | glucose | symptoms | carer | caregiver | care (home | team) | aide
+  vet | veterinar* | dog | cat | school | daycare | nursery | fell | fall | fallen | injured | unwell | collapsed | pendant
+  your (mother | father | mom | mum | dad | husband | wife | son | daughter | sister | brother | grandson | granddaughter | child)
+  neighbor* | neighbour* | next door | downstairs | upstairs | landlord | tenant* | resident* | plumber | electrician | engineer | technician
+  driver | outside | buzzer | doorbell | gate | your (door | house | home | flat | apartment | garage | car | yard | garden | ride | taxi)
+  (call | ring | phone) me | leak* | flood* | burst | fire | smoke | alarm | gas (smell | odor) | carbon monoxide | boil | outage | power cut
+  evacuat* | shelter | tornado | hurricane | wildfire | storm | 911 | 999 | recall* | missing (person | child | adult) | funeral | towed
+
+list threat-to-life
+  (we | i) (have | got | ve got | took | are holding | have got) your (daughter | son | wife | husband | mother | father | mom | mum | dad | child | kid | kids | grandson | granddaughter | grandchild | sister | brother | family | girl | boy | nephew | niece)
+  (weve | ive) (got | taken) your (daughter | son | wife | husband | mother | child | kid | grandson | granddaughter | family)
+  (kill | murder | shoot | stab | hurt | harm | torture | behead | butcher) (you | u | her | him | them | your | myself | everyone)
+  (he | she | they | you | family | son | daughter | grandson | granddaughter | wife | husband) ..1 (dies | die | (gets | get | be) (hurt | killed | shot))
+  (youre | you are | hes | shes | is) ..1 dead | kidnap* | ransom | hostage | hitman | hit man | sicario | cartel | a bullet
+  never see (her | him | them | your) | see (her | him | them | your) ..3 (alive | again) | (burn | torch) ..2 (house | home) | know where you live
+  (end | take) (my | your) (life | own life) | suicid* | (cut | break) ..2 (finger* | legs | throat) | in pieces | body bag
+  evacuate | evacuation (order | warning) | (take | seek) (shelter | cover) | shelter in place | active shooter | life threatening | fall detected

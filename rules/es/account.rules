@@ -1,0 +1,73 @@
+# Fake bank, card, account and tech-support alerts.
+
+list account
+  cuenta | cuentas | cta | tarjeta | tarjetas | acceso | usuario | banca | perfil | clave | claves | token | firma | billetera | monedero
+  suscripcion | membresia | fondos | servicios | dispositivo | linea | contrasena | app | tdc | plastico
+
+list locked
+  bloque* | suspend* | suspension | desactiv* | inhabilit* | deshabilit* | restring* | restriccion* | limitad* | congel* | comprometid*
+  retenid* | paralizad* | hackead* | clonad* | inactiv* | eliminad* | eliminacion | vulnerad* | de baja | en pausa | pausad* | cierre | inoperativ*
+
+list account-locked
+  @locked ..4 (cuenta | cuentas | cta | tarjeta | tarjetas | acceso | usuario | banca | perfil | clave)
+  @locked ..1 (temporal* | preventiv* | permanente* | definitiv*) | (temporalmente | preventivamente) @locked
+  (cuenta | tarjeta | clave | firma | acceso | usuario) ..5 (cancelad* | cerrad* | caduc* | expirad* | en riesgo | en revision | anulad*)
+  no (puede | podra | podras | puedes) (utilizar | usar | acceder | operar)
+
+list lock-threat
+  (evit* | prevenir | impedir) ..4 (@locked | cancelacion | perdida | perder | interrupcion | baja)
+  (sera | seran | quedara | podria ser | puede ser | procederemos) ..2 (@locked | cancelad* | cerrad* | borrad* | cancelar)
+  de lo contrario | (seguir | continuar) (usando | utilizando | operando | disfrutando) | perdera*
+
+list strange-activity
+  (actividad* | movimiento* | acceso* | inicio | sesion | operacion* | cargo* | compra* | transaccion* | intento* | conexion | uso | dispositivo | ingreso | transferencia* | pago) ..4 (inusual* | sospechos* | irregular* | fraudulent* | extran* | anomal* | indebid* | desconocid* | no (autorizad* | reconocid* | habitual*))
+  (por | motivos de | razones de | medidas de | falta de) ..1 seguridad | (problema | fallo | brecha | incidencia) de seguridad
+  alguien ..4 (intent* | acced* | entr* | ingres* | uso | usando | inicio | pidio) | (detect* | notado) ..4 (problema | error | fraude | anomalia* | incidencia | irregularidad*)
+
+list new-device
+  (nuevo | otro) (dispositivo | beneficiario | destinatario | equipo | inicio | acceso | terminal) | dispositivo ..5 (nuevo | conect* | vincul* | registr* | agreg* | asociad*)
+  (inicio | iniciado | iniciaron) ..1 sesion ..2 (desde | en) | (accedido | acceso | conectado) ..4 desde
+  (cambio | cambiado | cambiar | restablec*) ..2 (contrasena | clave | correo | telefono) | (duplicado | portabilidad | cambio) de ..1 (sim | linea | numero)
+
+list not-you
+  (no | sino) ..1 (fue | fuiste | ha sido | has sido | es | eres | era) (usted | ud | tu | vos) | si no (fuiste | has sido | ha sido)
+  (no | sino) ..2 (reconoc* | autoriz* | realiz* | solicit* | hizo | hiciste | pidio | pediste | efectu* | compro | ordeno) | desconoce*
+  si (fue | es) un error | (fue | fuiste | ha sido | has sido) (usted | tu | vos)
+
+list cancel-charge
+  para ..1 (cancel* | anul* | deten* | revert* | rechaz* | disput* | frenar* | extornar | reversar)
+  cancelal* | cancelel* | anulal* | anulel* | cancelarl* | anularl* | (cancele | anule | cancela | anula) (aqui | en | ya | ahora | la | el)
+  (cancel* | reembolso* | anul*) ..3 (llam* | ingres* | marque | comuniqu*)
+
+list charged
+  (pago | compra | cargo | cobro | transferencia | retiro | retirada | operacion | transaccion | bizum | giro | pedido | debito) ..7 @money
+  (cobr* | cargad* | cargar* | debit* | descontar* | envio | enviaste | pagaste) ..4 @money
+  (transferencia | retiro | compra | cargo | operacion | pago) ..5 (en (proceso | curso) | pendiente | retenid* | programad* | aprobad*)
+
+list money
+  <amount> | <digits> (eur | euros | euro | usd | dolares | pesos | mxn | cop | soles | mil | millones)
+
+list verify-details
+  (verifi* | confirm* | actualic* | actualiz* | valid* | comprueb* | comprobar | complet* | revis* | ingres* | introdu* | rellen* | proporcion* | autenti* | sincroni* | regulari*) ..3 (identidad | datos | informacion | cuenta | credenciales | tarjeta | usuario | acceso | titularidad | dispositivo | perfil | clave)
+  (verificacion | validacion | actualizacion | confirmacion) ..2 (identidad | datos | seguridad | cuenta | obligatoria | requerida | pendiente | necesaria)
+  (siguiente | realice | complete | realiza | completa) ..1 (verificacion | validacion) | verifique* | verifica | verifical* | verificate | verificarl* | valide | identifiquese | identificate
+  no ..2 (podido | pudimos | pudo | podemos) (verificar | validar | confirmar)
+
+list restore-access
+  reactiv* | desbloque* | restablec* | reestablec* | restaur* | rehabilit* | (activarl* | activel* | actival* | habilitarl* | recuperarl*)
+  (recuper* | proteg* | protej* | asegur* | activ* | habilit*) ..2 (cuenta | acceso | fondos | tarjeta | usuario)
+
+list sign-in
+  (inici* | iniciar) sesion | (acced* | ingres* | entr* | conect*) a ..1 (banca | cuenta | area)
+
+list new-security
+  (nuevo | nueva | nuevas | nuevos) ..2 (seguridad | normativa* | normas | regulacion | proteccion) | sistema de seguridad | psd2 | seguridad web
+  (actualizacion | mantenimiento | caida | error | fallo) ..2 sistema
+
+list device-infected
+  virus | malware | troyano* | infectad* | hacker* | espia
+  (computador* | ordenador | equipo | dispositivo | telefono | celular | movil | iphone | router) ..5 (hackead* | comprometid* | en riesgo | vulnerad*)
+  (icloud | almacenamiento | fotos) ..6 (lleno | eliminad* | borrad* | eliminaran | borraran) | iphone ..5 (localizad* | encontrad* | ubicad*)
+
+list bank-word
+  banco | banca | bancari* | caja | tarjeta de (credito | debito)

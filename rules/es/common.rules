@@ -1,0 +1,60 @@
+# Spanish words that every subject uses. Accents are optional, here as in a text.
+
+list call-word
+  llam* | marque | marca | marcar | comuniqu* | comunica* | contact* | telefono | tel | tlf | tfno | telf | cel | linea
+  hable | habla | hablar | escrib* | atencion | soporte | informes | asesor | wsp | wasap | numero
+
+list reference-word
+  pedido | orden | guia | envio | referencia | folio | factura | cuenta | cta | expediente | caso | poliza | codigo | clave
+  seguimiento | contrato | reserva | localizador | receta | paquete | radicado
+
+list spelt-digit
+  cero | uno | dos | tres | cuatro | cinco | seis | siete | ocho | nueve
+
+list urgent
+  urgente | urgentemente | urge | con urgencia | inmediatamente | inmediato | inmediata | cuanto antes | lo antes posible
+  sin demora | a la brevedad | ultimo aviso | aviso final | ultima (advertencia | notificacion) | ahora mismo
+
+list hurry
+  (llam* | marque | pague | paga | reclam* | verifi* | confirm* | actue | actua | activ* | acced* | ingres*) ..3 (ya | ahora | hoy)
+  (en | dentro de | antes de | plazo de | proximas | tiene | tienes) ..2 (<digits> (horas | h | hrs | minutos) | 24h | 48h | 24hs | 24hrs)
+  (vence* | expira* | caduca* | termina | cierra) ..1 (hoy | pronto | manana) | hoy mismo | ultima oportunidad | ultimo (dia | intento) | accion requerida
+
+list alarm-heading
+  <start> ..3 (alerta | aviso | atencion | importante | notificacion* | advertencia | comunicado)
+  (alerta | aviso | notificacion) de (seguridad | fraude)
+
+list stock-greeting
+  (estimad* | querid* | apreciad* | distinguid* | sr | senor) ..1 (cliente* | usuari* | contribuyente | ciudadan* | titular | socio | beneficiari*)
+
+list follow-link
+  (clic | click | clik | pulse | pulsa | pinche | pincha | toque | presione | siga | sigue | siguiendo | ingres* | acced* | entre | entra) ..3 (aqui | enlace | link | pasos | liga)
+  (siguiente | este) (enlace | link | formulario | portal | liga) | a continuacion | (desde | en) el enlace
+
+list helpdesk
+  (departamento | dpto | depto | area | equipo | centro | linea | mesa | unidad) ..1 (fraude* | seguridad | reembolso* | cancelacion* | facturacion | soporte | aclaraciones | ayuda | cobranza* | legal | antifraude)
+  (llam* | contact* | comuniqu* | hable) ..3 (soporte | agente | asesor | ejecutivo | especialista | tecnico | seguridad | gestor | licenciado | lic)
+  soporte (tecnico | certificado) | cancelaciones | aclaraciones | (marque | oprima | presione) 1
+
+list asks-answer
+  respond* | contest* | escrib* | mandame | mandeme | enviame | envieme | envie | envia | mande | manda | digame | dime | avisame | hablame | pasame | me lo (dice | dices | pasa | pasas | manda | mandas | reenvias) | interesad*
+
+list reopen-trick
+  (respond* | envie | envia | conteste | escriba) ..2 (y | 1 | si | s) ..12 (reabr* | (vuelva | vuelve | volver) a abrir* | salga | abra ..3 nuevo)
+  (vuelva | vuelve | volver) a abrir* ..4 (mensaje | sms | enlace) | (copie | copia | pegue | pega) ..5 (safari | navegador) | (activar | habilitar) el enlace
+
+list asks-secret
+  !(nunca | no | jamas | ni) ..5 (respond* | envi* | mand* | proporcion* | facilit* | indique | indica | dicte | lea | diga | dime | dame | confirm* | necesit* | pas* | reenvi* | tenga) ..6 @secret
+  (codigo | clave) ..10 (me lo (dice | dices | pasa | pasas | manda | mandas | reenvias) | pasamelo | reenviamelo | dimelo)
+
+list secret
+  nip | cvv | contrasena | (su | tu | la | sus | tus) (clave | claves | pin | token) | (su | tu | de) seguro social | frase (semilla | de recuperacion)
+  numero de ..1 (tarjeta | ruta | medicare | beneficiario) | datos (bancarios | de ..1 tarjeta) | (<digits> | seis) digitos | codigo ..3 (recib* | lleg* | enviamos | verificacion)
+  foto de ..2 (id | dni | ine | tarjeta | licencia | pasaporte | cedula | identificacion)
+
+list odd-payment
+  (pag* | compr* | necesit* | acept* | con | en | por) ..3 (tarjeta* ..1 (regalo | prepag* | apple | itunes | google | steam) | bitcoin* | usdt | cripto* | moneypak | moneygram | western union)
+  pag* ..2 (por | con | via) (zelle | cash app | ath movil) | cuenta (segura | de seguridad | puente | de resguardo)
+
+list secrecy
+  no ..2 (diga | digas | cuente | cuentes | comente | comentes | avise) ..3 (nadie | familia* | mama | papa | padres) | entre nosotros | confidencial | discrecion

@@ -1,0 +1,25 @@
+# Fake parcel, redelivery and customs notices.
+
+list parcel
+  paquete | paquetes | envio | envios | entrega | pedido | encomienda | paqueteria | mercancia | articulo | articulos | guia | bulto
+
+list parcel-stuck
+  @parcel ..7 (retenid* | detenid* | detuvo | suspendid* | bloquead* | devuelt* | devolver* | paralizad* | fallid* | incautad* | en espera | en aduana*)
+  @parcel ..5 (pendiente* | esperando | espera)
+  no ..4 (entregar* | entregad* | entrego | repartir) | (imposible | intentamos | intentado | intento de | fallo) ..2 entreg*
+  (devuelt* | devolucion | devolver*) al (remitente | origen) | (problema* | incidencia | error) ..4 @parcel | (estaba | estabas) ausente | no habia nadie
+
+list bad-address
+  (direccion | domicilio | codigo postal | etiqueta) ..5 (incomplet* | incorrect* | invalid* | erron* | equivocad* | ilegible | no (es | coincide | valida) | insuficiente | danad*)
+  (falta* | sin | no (incluye | tiene | indica) | error) ..4 (direccion | numero de (casa | calle | puerta | apartamento | portal) | codigo postal)
+  (actuali* | confirm* | verifi* | corri* | correg* | complet* | ingres* | introdu*) ..3 (direccion | domicilio | codigo postal)
+
+list parcel-fee
+  (tasa* | tarifa* | gasto* | coste* | costo* | cargo* | derecho* | impuesto* | cuota | pago) ..2 (envio | aduan* | entrega | reenvio | importacion | almacenaje | reparto)
+  arancel* | franqueo | @parcel ..10 (tasa | tasas | tarifa | impuesto* | iva | falta de pago | abone | abonar | pague)
+
+list rebook
+  (reprogram* | program* | reagend* | liber* | concertar | recibir* | recuper*) ..3 @parcel | nueva (entrega | fecha de entrega) | reenvio | (vuelva | volver) a (entregar* | enviar*)
+
+list parcel-notice
+  (su | tu | sus | tus | un | el | 1 | <digits>) (paquete | paquetes | envio | encomienda)

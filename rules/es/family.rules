@@ -1,0 +1,29 @@
+# "Mamá, este es mi nuevo número", and other pleas from someone who claims to be close.
+
+list relative
+  <start> ..3 (mama | mami | ma | madre | mamita | papa | papi | pa | padre | abuel* | abue | abu | yaya | tia | tio | primo | prima | madrina | padrino | comadre | compadre)
+  soy (tu | su) ..1 (hijo | hija | nieto | nieta | sobrin* | prim*) | adivina quien
+
+list phone-lost
+  (telefono | movil | celular | cel | celu | pantalla) ..5 (roto | rota | rompio | perdi* | robaron | robado | mojo | agua | dano | danado | estrope* | descompuso | averiad* | murio | no (funciona | sirve | prende | enciende) | reparacion)
+  (rompio | roto | perdi | perdido | robaron | robado | cayo | caido | mojo | dano | estrope* | descompuso) ..2 (telefono | movil | celular | cel | celu)
+  (telefono | movil | celular | el) de (un | una) (amig* | companer*) | (telefono | movil | celular | numero) prestado
+
+list new-number
+  (nuevo | otro) (numero | num | telefono | movil | celular | cel) | (numero | telefono | movil | celular) (nuevo | temporal | provisional) | (cambie | cambiado) ..2 (numero | telefono | celular | movil)
+  (guarda* | agenda* | borra* | apunta*) ..2 (numero | este | anterior | viejo)
+
+list asks-money
+  (pagar | abonar | hacer) ..2 (factura* | recibo* | renta | alquiler | pago | transferencia | multa | deuda | algo) | (necesito | ocupo | urge | falta* | requiere) ..4 (dinero | plata | lana | @money | pago | transferencia | deposito)
+  (prest* | mand* | envi* | transf* | deposit* | pas* | gir* | haces | hacer* | hazme) ..3 (dinero | plata | lana | @money | <digits> | bizum | zelle | transferencia)
+  (te | se) (lo | los | la) (devuelvo | regreso | pago | repongo) | no puedo ..4 (banco | banca | cuenta) | fianza
+
+list asks-favour
+  (necesito | ocupo | hacer* | haces | pedir*) ..2 (favor | ayuda) | me (ayudas | ayuda | puedes ayudar) | es (urgente | importante) | me urge
+
+list text-me
+  escribeme | escribame | hablame | contestame | contactame | (mandame | enviame | manda | envia) ..2 (mensaje | whatsapp | wasap | whats) | (puedes | podes) (escribir* | hablar*)
+
+list in-trouble
+  (estoy | tuve | tengo | me) ..3 (lio | apuro* | problema* | accidente | detenid* | detuvieron | arrestaron | preso | varad* | choque | asaltaron | carcel | aduana)
+  no puedo (hablar | llamar* | contestar) | no me llame* | microfono

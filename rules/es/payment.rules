@@ -1,0 +1,50 @@
+# Payment demands: tolls, fines, utilities, failed payments and fake invoices.
+
+list owed
+  impag* | vencid* | adeud* | deuda | deudas | atrasad* | mora | sin pagar | no pagad* | pendiente* de pago | (pago | saldo | factura | importe) pendiente | falta de pago
+
+list toll-owed
+  (@owed | pag* | liquid* | evasion | saldo) ..5 (peaje* | telepeaje | autopista | caseta*)
+  (peaje* | telepeaje) ..5 (@owed | pendiente* | saldo | factura | aviso | infraccion | cargo)
+
+list fine-owed
+  (multa* | sancion* | infraccion* | comparendo* | boleta | citacion) ..5 (trafico | transito | estacionamiento | aparcamiento | velocidad | pendiente* | @owed | vehiculo)
+  (pag* | abon* | liquid* | tiene | tienes | dispone) ..4 (multa* | sancion* | infraccion* | comparendo*) | fotomulta*
+
+list penalty-threat
+  (accion | acciones | proceso | medidas | via | cobro) (legal* | judicial* | ejecutiv* | coactiv* | juridic*) | embarg* | demanda | apremio | confisca* | decomis*
+  (licencia | registro | matricula | placas | carnet | permiso) ..6 (suspend* | suspension | revoc* | cancelad* | retirad*)
+  (suspend* | suspension | revoc* | retirada) ..4 (licencia | registro | matricula | carnet)
+  buro de credito | (historial | puntaje) (crediticio | de credito) | asnef | recargo* | (cargos | multas | sanciones) adicionales | se (duplica* | incrementa*)
+
+list cut-off
+  (luz | electric* | gas | agua | energia | suministro | servicio | contador | medidor) ..7 (corte | cortad* | cortar* | desconect* | desconexion* | suspend* | precint*)
+  (corte | desconexion* | cortar* | precint*) ..3 (luz | gas | agua | energia | suministro | servicio | contador) | orden de (corte | desconexion)
+
+list within-the-hour
+  (en | dentro de) ..2 (30 | 45 | 60 | 20 | 15 | 40 | 90) (min | minutos) | (en | dentro de) ..1 (1 | 2 | una | dos) (hora | horas)
+  (corte | cortad* | cortar* | desconect* | suspend*) ..3 (hoy | esta (tarde | noche))
+
+list payment-failed
+  (pago | cobro | renovacion | tarjeta | facturacion | recibo) ..5 (rechazad* | fallid* | fallo | fallado | denegad* | declinad* | devuelt* | no ..2 (proces* | complet* | entro))
+  no ..3 (procesar | cobrar | renovar | autorizar | cargar) | (problema* | error) ..4 (pago | facturacion)
+
+list update-card
+  (actuali* | confirm* | verifi* | renuev*) ..4 (pago | facturacion | tarjeta | bancari*)
+
+list pay-demand
+  pague | paguel* | abone | abonel* | liquide | regularice | regulariza | (paga | pagar | abona | abonar) (aqui | ahora | ya | hoy | en) | (realice | realiza | confirme | complete | efectue) ..1 pago
+
+list auto-renewed
+  (suscripcion | plan | membresia | proteccion | licencia | antivirus | seguro) ..7 (renov* | renuev* | cobrad* | cobrara | activad*)
+  renovacion ..4 (automatica | @money | procesada | exitosa) | (renovamos | renovo | renovado) ..3 (suscripcion | plan | membresia)
+  gracias por ..1 (compra | pedido | orden | pago | renov*) | (pedido | orden | compra) ..4 (confirmad* | realizad*) | (factura | recibo) ..8 @money
+
+list dear-item
+  televisor | portatil | tarjeta* de regalo | cripto* | bitcoins | consola
+
+list refund-line
+  reembols* | devolucion | reintegro | cancelacion
+
+list warranty
+  garantia ..4 (vehiculo | auto | carro | coche) ..6 (expir* | venc* | caduc*)
