@@ -1,0 +1,47 @@
+import { readFileSync, readdirSync } from "node:fs"
+import { join } from "node:path"
+import { z } from "zod"
+import type { Filter } from "../../engine"
+
+const labelledTextSchema = z.object({
+  text: z.string(),
+  label: z.enum(["scam", "legit"]),
+  lang: z.enum(["en", "es"]),
+  sender: z.string().nullish(),
+  category: z.string().default("other"),
+  source: z.string().default("model-written"),
+  /** How the text asks the reader to act. */
+  way: z.enum(["link", "callback", "reply", "none"]).optional(),
+  /** Texts of like wording share one. */
+  cluster: z.string().optional(),
+  /** "test" rows are for measuring only. */
+  split: z.enum(["fit", "test"]).optional(),
+  /** Its links or numbers were blanked out by whoever collected it. */
+  masked: z.boolean().optional(),
+})
+
+export type LabelledText = z.infer<typeof labelledTextSchema>
+
+/** Every row of every .jsonl file in the folder. */
+export function readLabelledTexts(directory: string): LabelledText[] {
+  const files = readdirSync(directory).filter((name) => name.endsWith(".jsonl"))
+  if (files.length === 0) throw new Error(`${directory} holds no .jsonl file`)
+  return files.sort().flatMap((name) => readLabelledFile(join(directory, name)))
+}
+
+function readLabelledFile(file: string): LabelledText[] {
+  const lines = new TextDecoder().decode(readFileSync(file)).split(/\r\n|\r|\n/)
+  return lines.flatMap((line, index) => {
+    try {
+      return line.trim() === "" ? [] : labelledTextSchema.parse(JSON.parse(line))
+    } catch (error) {
+      const cause =
+        error instanceof z.ZodError ? z.prettifyError(error) : "it is not JSON"
+      throw new Error(`${file}:${index + 1}: ${cause}`)
+    }
+  })
+}
+
+export function isJunked(filter: Filter, { text, sender }: LabelledText): boolean {
+  return filter.judge(text, sender).action === "junk"
+}
