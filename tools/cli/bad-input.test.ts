@@ -66,6 +66,10 @@ describe("a bad line", () => {
   })
 })
 
+it("takes a null text for an empty one", () => {
+  expect(actions(checkJson(jsonLines({ text: null })))).toEqual(["allow"])
+})
+
 it("prints nothing for an empty input", () => {
   expect(checkJson("")).toMatchObject({ stdout: "", stderr: "", status: 0 })
 })

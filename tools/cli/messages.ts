@@ -13,10 +13,13 @@ const LINES_TO_GUESS_FROM = 20
 const JSON_LINES_NAME = /\.(jsonl|ndjson)$/i
 // An object or an array of them, however broken, but not a text such as "{Bank} alert".
 const JSON_START = /^(\{(?![^":}]+\})|\[\s*(\{|$))/
+const NOT_JSON =
+  "not valid JSON; write one whole object a line, or add --format text for plain texts"
 
 const recordSchema = z.object(
   {
-    text: z.string('needs "text", as a string'),
+    // A picture has no text.
+    text: z.nullable(z.string('needs "text", as a string')),
     // Spreadsheets export short codes as numbers.
     sender: z.nullish(z.union([z.string(), z.number()], '"sender" must be a string')),
   },
@@ -40,10 +43,10 @@ export function readMessage(line: Line, format: InputFormat): Message | BadLine 
   try {
     value = JSON.parse(content)
   } catch {
-    return { number, problem: "not valid JSON; for one text a line, add --format text" }
+    return { number, problem: NOT_JSON }
   }
   const record = recordSchema.safeParse(value)
   return record.success
-    ? { text: record.data.text, sender: record.data.sender?.toString() }
+    ? { text: record.data.text ?? "", sender: record.data.sender?.toString() }
     : { number, problem: record.error.issues[0].message }
 }

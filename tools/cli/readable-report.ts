@@ -9,6 +9,7 @@ const CAUSE_WORDING: Record<Cause, string> = {
   imitatedName: "The link poses as an organisation",
   foreignLink: "Names an organisation, but links somewhere else",
   oddLink: "The link looks made up",
+  unknownLink: "Links to an unfamiliar site",
   hiddenLink: "The link hides who is behind it",
   callback: "Asks for a call to an unknown number",
   urgency: "Presses to act at once",
