@@ -1,11 +1,13 @@
 // The entry of generated/engine.js, which targets/message-filter/Engine.swift runs in
 // a bare JavaScriptCore context. Swift sees only the global that is set here.
-import { MAX_TEXT_LENGTH, openFilter, type Filter } from "./index"
+import { MAX_TEXT_LENGTH, openFilter } from "./index"
+import { readRuleFile } from "./rule-file/read-rule-file"
 import { supersedes } from "./supersedes"
 
-function openIfReadable(rules: Uint8Array | null): Filter | null {
+/** Reads only the header: a filter's working memory is spent on the chosen file alone. */
+function ifReadable(bytes: Uint8Array | null) {
   try {
-    return rules && openFilter(rules)
+    return bytes && { bytes, header: readRuleFile(bytes).header }
   } catch {
     return null
   }
@@ -13,12 +15,13 @@ function openIfReadable(rules: Uint8Array | null): Filter | null {
 
 /** Returns the function that judges a text, or null if neither file can be read. */
 function open(bundledRules: Uint8Array | null, downloadedRules: Uint8Array | null) {
-  const bundled = openIfReadable(bundledRules)
-  const download = openIfReadable(downloadedRules)
+  const bundled = ifReadable(bundledRules)
+  const download = ifReadable(downloadedRules)
   const isOutdated = bundled && download && supersedes(bundled.header, download.header)
-  const filter = isOutdated ? bundled : (download ?? bundled)
-  if (!filter) return null
+  const chosen = isOutdated ? bundled : (download ?? bundled)
+  if (!chosen) return null
 
+  const filter = openFilter(chosen.bytes)
   return (text: string | null, sender: string | null) => {
     const { action, score } = filter.judge(text, sender)
     return { isJunk: action === "junk", score }

@@ -1,27 +1,22 @@
-import { existsSync, readdirSync, readFileSync } from "node:fs"
-import { join, resolve } from "node:path"
+import { existsSync, readdirSync } from "node:fs"
+import { basename, join } from "node:path"
+import { readLabelledTexts } from "../tools/labelled/labelled-texts"
 import { ROOT } from "./swift"
 
-const corpus = resolve(ROOT, process.env.CORPUS_DIR ?? "../shared/corpus")
-const hasCorpus = process.env.CORPUS_DIR !== undefined || existsSync(corpus)
+const USUAL_CORPUS = join(ROOT, "../shared/corpus")
 
-/** Every text under texts/, and the corpus's where there is one. */
-export function labelledTexts(): {
-  place: string
-  text: string
-  sender: string | null
-}[] {
-  return [join(ROOT, "texts"), ...(hasCorpus ? [corpus] : [])].flatMap((folder) =>
-    readdirSync(folder, { recursive: true, encoding: "utf8" })
-      .filter((name) => name.endsWith(".jsonl"))
-      .flatMap((name) =>
-        readFileSync(join(folder, name), "utf8")
-          .split("\n")
-          .flatMap((line, index) => {
-            if (!line.trim()) return []
-            const { text, sender = null } = JSON.parse(line)
-            return { place: `${name}:${index + 1}`, text, sender }
-          })
-      )
+/** Every text under texts/, and in the corpus: the command's argument, or the usual one. */
+export function labelledTexts() {
+  const own = readdirSync(join(ROOT, "texts"), { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map(({ name }) => join(ROOT, "texts", name))
+  const corpus = process.argv[2] ?? [USUAL_CORPUS].filter(existsSync)
+
+  return own.concat(corpus).flatMap((folder) =>
+    readLabelledTexts(folder).map(({ text, sender }, index) => ({
+      place: `${basename(folder)}, text ${index + 1}`,
+      text,
+      sender: sender ?? null,
+    }))
   )
 }
