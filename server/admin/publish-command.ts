@@ -1,4 +1,6 @@
 import type { CountryCode } from "libphonenumber-js"
+import { existsSync } from "node:fs"
+import path from "node:path"
 import type { Tier } from "../../engine"
 import type { Backend } from "../backend"
 import { readDomainList } from "../lists/domain-list"
@@ -35,6 +37,12 @@ export async function runPublish(
   }
   if (numbers && tier === "free") {
     throw new OperatorError("--numbers is for --tier family: Free has no call labels.")
+  }
+
+  if (options.rules && !existsSync(path.join(options.rules, "version.txt"))) {
+    throw new OperatorError(
+      `--rules needs a folder like rules/, and ${options.rules} is not.`
+    )
   }
 
   const bundled = readBaseRules()

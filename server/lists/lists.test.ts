@@ -9,6 +9,7 @@ const sources: any = {
   ],
   hosts: {
     sharedHosts: ["sites.google.com", "weebly.com", "pages.hosting.net"],
+    restricted: ["gov"],
     shorteners: ["bit.ly"],
     chatHosts: ["wa.me"],
     knownServices: ["clinic-portal.com"],
@@ -64,6 +65,7 @@ describe("a domain list", () => {
     ["mail.google.com", "under an organisation's own domain"],
     ["tax.service.gov.uk", "under an organisation's own domain"],
     ["a.clinic-portal.com", "under a known service"],
+    ["smalltown.gov", "under an ending that only institutions can register"],
     ["203.0.113.7", "not a host name"],
     ["report.notatld", "not a host name"],
     ["someone@mail.top", "not a host name"],

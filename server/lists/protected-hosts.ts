@@ -23,6 +23,7 @@ export function protectHosts({ hosts, organisations }: RuleSources, popular: str
     list.forEach((host) => reasons.set(host, reason))
   // Of two reasons for one host, the later stands.
   protect(popular, POPULAR)
+  protect(hosts.restricted, "an ending that only institutions can register")
   protect(hosts.knownServices, "a known service")
   protect(
     organisations.flatMap(({ domains }) => domains),

@@ -29,7 +29,7 @@ function otherRules(step: number, changes = {}) {
 }
 
 /** A site that one of the project's legitimate texts links to. */
-const LEGITIMATE_SITE = "chase.com"
+const LEGITIMATE_SITE = "fedex.com"
 const SCAM_SITE = "harbor-flowers.com"
 const NUMBER = "+12025550143"
 
@@ -89,9 +89,16 @@ describe("publishing", () => {
   it("refuses a file that junks a legitimate test text, and says which", async () => {
     const { db, publishLists } = await startWithRules()
     await expect(publishLists({ domains: [LEGITIMATE_SITE] })).rejects.toThrow(
-      /legitimate test texts.*\n {2}texts\/.*jsonl:\d+.*chase\.com/i
+      /legitimate test texts.*\n {2}texts\/.*jsonl:\d+.*fedex\.com/i
     )
     expect(await listReleases(db)).toHaveLength(2)
+  })
+
+  it("refuses rules that phones would not install", async () => {
+    const { publisher } = await startWithRules()
+    const rules = bundled.sources.rules.map((rule) => ({ ...rule, weight: 0.01 }))
+    const draft = draftRelease("free", otherRules(1, { rules }), NO_LISTS, "test")
+    await expect(publish(publisher, draft)).rejects.toThrow(/phones would refuse/)
   })
 
   it("undoes a bad release with the earlier rules as a new version", async () => {
@@ -160,6 +167,23 @@ describe("a restart", () => {
     const owner = { ...first, domains: [...first.domains, SCAM_SITE], numbers: [NUMBER] }
     await restart(otherRules(1, { organisations: [owner, ...rest] }))
     expect(await download("family")).toMatchObject({ junksScamSite: false, labels: [] })
+  })
+
+  it("warns if it has to leave the lists out", async () => {
+    const { db, log, publisher, restart } = await startWithRules()
+    const lists = { ...NO_LISTS, domains: [LEGITIMATE_SITE] }
+    const draft = { ...draftRelease("family", bundled, NO_LISTS, "test"), lists }
+    const { version } = await publish(publisher, draft)
+    const organisations = bundled.sources.organisations.filter(
+      ({ domains }) => !domains.includes(LEGITIMATE_SITE)
+    )
+    await restart(otherRules(1, { organisations }))
+
+    expect(log.join("")).toContain(`The lists of ${version} do not fit`)
+    expect((await listReleases(db))[0]).toMatchObject({
+      domainCount: 0,
+      note: `bundled rules, WITHOUT lists of ${version}`,
+    })
   })
 
   it("leaves an undone release undone", async () => {
