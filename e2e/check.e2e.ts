@@ -59,7 +59,10 @@ flow("the checked text is not sent, logged or kept", async ({ readyPhone }) => {
 
   const stored = await phone.context.storageState({ indexedDB: true })
   // The database's files can be read only once the app has let go of them.
-  await phone.page.goto(`${phone.origin}/favicon.ico`)
+  await phone.page.route("**/blank", (route) =>
+    route.fulfill({ contentType: "text/html" })
+  )
+  await phone.page.goto(`${phone.origin}/blank`)
   const database = await phone.page.evaluate(async function read(folder?) {
     folder ??= await navigator.storage.getDirectory()
     let all = ""

@@ -15,7 +15,7 @@ flow("check 11: add, edit and delete a trusted contact", async ({ readyPhone }) 
   await save(phone, "My son", "(123) 456-7890")
   await phone.sees("This is not a valid phone number. Check the digits.")
   await save(phone, "My son", "212.555.0123")
-  await phone.sees("United States")
+  await phone.sees("United States of America")
   expect(await phone.call("Call My son, +1 212 555 0123")).toBe("+12125550123")
 
   await phone.tap("Add a contact")

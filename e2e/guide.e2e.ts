@@ -70,7 +70,7 @@ flow("a UK phone gets the UK numbers and dates", async ({ readyPhone }) => {
   await phone.tap(GUIDE)
   expect(await phone.call("Call 999")).toBe("999")
   await phone.tap("Who to call")
-  expect(await phone.call("Call Report Fraud, 0300 123 2040")).toBe("03001232040")
+  expect(await phone.call(row("Call Report Fraud"))).toBe("03001232040")
   expect(await phone.words()).not.toContain("911")
 })
 
@@ -82,5 +82,5 @@ flow("elsewhere the country is asked, never guessed", async ({ readyPhone }) => 
   expect(await phone.words()).not.toMatch(/911|999/)
 
   await phone.tap("United Kingdom")
-  expect(await phone.call("Call Emergency services, 999")).toBe("999")
+  expect(await phone.call(row("Call Emergency services"))).toBe("999")
 })

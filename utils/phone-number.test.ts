@@ -36,6 +36,6 @@ it("names a number's country in her language", () => {
     number: "+44 20 7946 0958",
     country: "Reino Unido",
   })
-  expect(describePhone("+12125550123", "en").country).toBe("United States")
+  expect(describePhone("+12125550123", "en").country).toBe("United States of America")
   expect(describePhone("+14165550123", "en").country).toBe("Canada")
 })

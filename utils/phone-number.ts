@@ -54,6 +54,6 @@ export function describePhone(phone: string, language: AppLanguage) {
   const number = parsePhoneNumberFromString(phone)
   return {
     number: number?.formatInternational() ?? phone,
-    country: number?.country && getName(number.country, language, { select: "alias" }),
+    country: number?.country && getName(number.country, language),
   }
 }

@@ -24,8 +24,7 @@ export function CallButton({ name, number, note, tone = "accent" }: Props) {
   return (
     <Group gap="sm">
       <Touchable
-        aria-label={t("call.label", { name, number })}
-        accessibilityHint={note}
+        aria-label={[t("call.label", { name, number }), note].filter(Boolean).join(". ")}
         onPress={() => void dial.run(number)}
         style={[
           styles.button,

@@ -1,4 +1,4 @@
-import { fireEvent, renderRouter, screen } from "expo-router/testing-library"
+import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library"
 import { Platform } from "react-native"
 import { withDatabase } from "../../services/database/connection"
 import { dial } from "../../services/system-apps"
@@ -12,7 +12,10 @@ jest.mock("expo-localization", () => ({
 jest.mock("expo-secure-store", () => ({ getItemAsync: async () => "mark" }))
 jest.mock("../../services/system-apps")
 jest.mock("../family/FamilySync", () => ({ FamilySync: () => null }))
-jest.mock("../../hooks/use-rule-status", () => ({ useRuleStatus: () => mockRules }))
+jest.mock("../../hooks/use-rule-status", () => ({
+  useRuleStatus: () => mockRules,
+  useUpdateRulesNow: () => ({}),
+}))
 jest.mock("../family/PlanBadge", () => ({ PlanBadge: () => null }))
 jest.mock("../alerts/LatestAlertCard", () => ({ LatestAlertCard: () => null }))
 
@@ -20,14 +23,21 @@ const mockRules = { version: 12, updatedAt: new Date(2027, 0, 6), state: "curren
 const PATIENCE = { timeout: 30_000 }
 
 const sees = (text) => screen.findByText(text, {}, PATIENCE)
-const tap = async (text) => fireEvent.press(await sees(text))
+
+async function tap(text) {
+  const control = await sees(text)
+  await act(async () => fireEvent.press(control))
+}
 
 jest.spyOn(Platform, "Version", "get").mockReturnValue("18.4")
+// The mock that renderRouter installs lacks this hook.
+require("react-native-reanimated").useReducedMotion = () => false
 
 async function launch(initialUrl = "/", onboardingDone = true) {
   await loadSettings()
   await saveSettings({ onboardingDone })
   renderRouter("./app", { initialUrl })
+  await act(async () => {})
 }
 
 it("goes from the first launch to Protected, with this iOS version's steps", async () => {
