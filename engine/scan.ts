@@ -1,6 +1,7 @@
 /** Walks the folded text once, and hands each link, number and word to the signals as a token. */
 import { findLinks, type Link } from "./links/find-links"
-import { isNamedInText, noteLink } from "./links/link-traits"
+import { noteLink } from "./links/link-traits"
+import { isNamedInText } from "./links/named-in-text"
 import { tokenEnds, type Signals } from "./matching/signals"
 import { AS_DIGIT, found, readNumber } from "./numbers/read-number"
 import { Fact, type Tables } from "./rule-file/layout"
@@ -34,7 +35,9 @@ function noteUnrelatedLinks(signals: Signals, links: Link[], tokens: number[]): 
   let compared = 0
   for (let index = 0; index < links.length; index++) {
     const { host, isEmail } = links[index]
-    if (isEmail || (host.role !== 0 && host.role !== Fact.SharedHost)) continue
+    const hasOwnName =
+      host.role === 0 || (host.role === Fact.SharedHost && host.start < host.nameEnd)
+    if (isEmail || !hasOwnName) continue
     if (
       ++compared > LINKS_COMPARED_WITH_TEXT ||
       !isNamedInText(host, signals.lastToken)

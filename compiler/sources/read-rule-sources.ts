@@ -18,7 +18,7 @@ export interface RuleSources extends ParsedRules {
     | "listed",
     string[]
   >
-  endings: Record<"usual" | "risky" | "sure", string[]>
+  endings: Record<"usual" | "cheap" | "risky" | "sure", string[]>
   linkWords: Record<"baits" | "endings" | "fillers" | "cues", string[]>
   homeCallingCodes: string[]
 }
@@ -53,6 +53,7 @@ export function readRuleSources(directory: string): RuleSources {
     },
     endings: {
       usual: list("links/usual-endings"),
+      cheap: list("links/cheap-endings"),
       risky: list("links/risky-endings"),
       sure: list("links/sure-endings"),
     },

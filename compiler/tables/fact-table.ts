@@ -30,6 +30,7 @@ export function buildFactTable(
   )
 
   add(endings.usual, Fact.Suffix | Fact.UsualEnding)
+  add(endings.cheap, Fact.Suffix | Fact.CheapEnding)
   add(endings.risky, Fact.Suffix | Fact.RiskyEnding)
   add(endings.sure, Fact.Suffix | Fact.SureEnding)
   add([...hosts.restricted, ...hosts.knownServices], Fact.Known)

@@ -14,18 +14,21 @@ export function skeletonOf(name: string): string {
   return String.fromCharCode(...letters.map((letter) => SKELETON[letter.charCodeAt(0)]))
 }
 
+function boundsFor(word: string, kind: LinkWord): number {
+  const letters = plainWords(word).join("")
+  const both = LinkWord.NeedsBoundBefore | LinkWord.NeedsBoundAfter
+  if (kind === LinkWord.WeakName) return both
+  if (letters.length >= SHORTEST_UNBOUNDED) return 0
+  // No word starts with "cvs" or "usps", though "herbs" ends with "rbs".
+  const isAcronym = kind === LinkWord.Name && /[^aeiouy]{3}/.test(letters)
+  if (!isAcronym) return both
+  return letters.length > SHORTEST_NAME ? 0 : LinkWord.NeedsBoundBefore
+}
+
 export function buildLinkWords({ linkWords, organisations }: RuleSources): Uint16Array {
   const kinds = new Map<string, number>()
   function add(words: string[], kind: LinkWord): void {
-    for (const word of words) {
-      const letters = plainWords(word).join("")
-      // No word holds "usps" or "hmrc".
-      const isAcronym = letters.length > SHORTEST_NAME && /[^aeiouy]{3}/.test(letters)
-      const standsOut =
-        letters.length >= SHORTEST_UNBOUNDED || (kind === LinkWord.Name && isAcronym)
-      const isFree = standsOut && kind !== LinkWord.WeakName
-      kinds.set(skeletonOf(word), isFree ? kind : kind | LinkWord.NeedsBounds)
-    }
+    for (const word of words) kinds.set(skeletonOf(word), kind | boundsFor(word, kind))
   }
 
   const names = organisations.flatMap((organisation) => organisation.names)

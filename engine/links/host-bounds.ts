@@ -1,6 +1,6 @@
 /** Where a host ends, and whether it is one at all: people leave out the space after a stop. */
 import { key } from "../rule-file/hashed-key"
-import { Fact, type Tables } from "../rule-file/layout"
+import { Fact, LinkWord, type Tables } from "../rule-file/layout"
 import {
   Char,
   DIGITS,
@@ -13,6 +13,7 @@ import {
 import { charBefore, chars, endOfRun, isCapital, readsAs, startOfRun } from "../text/fold"
 import { wordAt } from "../text/mend-word"
 import type { Host } from "./host"
+import { findLinkWords, linkWords } from "./link-words"
 
 export const IS_LABEL_CHAR = charSet(LETTERS + DIGITS + "-_")
 
@@ -57,38 +58,53 @@ export function endOfHost(
 
     if ((facts & (Fact.Suffix | Fact.Wildcard)) !== 0) {
       const isSure = (facts & Fact.SureEnding) !== 0
-      if (hasPath) return isSure || wordEnd === labelsEnd ? labelsEnd : 0
-      if (doubtfulEnd !== 0) return isSure ? wordEnd : doubtfulEnd
-      const isLikely = (facts & (Fact.RiskyEnding | Fact.UsualEnding)) !== 0
-      if (isSure || (isLikely && !startsSentence(label))) return wordEnd
-      doubtfulEnd = wordEnd
+      if (hasPath) {
+        if (isSure || wordEnd === labelsEnd) return labelsEnd
+      } else if (doubtfulEnd !== 0) return isSure ? wordEnd : doubtfulEnd
+      else if (isSure || !mayBeNextWord(label, wordEnd, facts)) return wordEnd
+      else doubtfulEnd = wordEnd
     } else if (doubtfulEnd !== 0) return doubtfulEnd
     end = label - 1
   }
 }
 
+function mayBeNextWord(start: number, end: number, facts: number): boolean {
+  return startsSentence(start) || (!isLikelyEnding(facts) && chars[end] === Char.Space)
+}
+
+function isLikelyEnding(facts: number): boolean {
+  return (facts & Fact.LikelyEnding) !== 0
+}
+
 /** For a host with no scheme: "envio-tasa.top" is a link, and "soup.Top shelf" is not. */
 export function isMeantAsLink(tables: Tables, host: Host, hasPath: boolean): boolean {
   const { start, nameStart, nameEnd, end, ending } = host
-  const isLikely = (ending & (Fact.RiskyEnding | Fact.UsualEnding)) !== 0
-  if (host.role !== 0 && (hasPath || nameStart < nameEnd)) return true
-  if (nameStart === nameEnd) return false
-  if (hasPath || readsAs(start, "www.")) return true
-  const lettersEnd = endOfRun(nameStart, IS_LETTER)
-  if ((ending & Fact.SureEnding) !== 0) return true
-  if (endOfRun(nameStart, IS_DIGIT) === nameEnd) return false
+  if (nameStart === nameEnd) return hasPath && host.role !== 0
+  if (hasPath || host.role !== 0 || readsAs(start, "www.")) return true
 
   const lastLabel = startOfRun(end, IS_LABEL_CHAR, start)
-  const isOneWord = lettersEnd === nameEnd
-  if (startsSentence(lastLabel) && (isOneWord || !isCapital(nameStart))) return false
-  if (!isOneWord) return isLikely || host.isListed
+  const isSure = (ending & Fact.SureEnding) !== 0
+  const isOneWord = endOfRun(nameStart, IS_LETTER) === nameEnd
+  if (startsSentence(lastLabel) && !readsAs(lastLabel, "com")) {
+    // "Parcel-Fee.Top" is in title case throughout; "23-Oct.Info" and "Rosa.Me" are not links.
+    if (!isCapital(nameStart) || (isOneWord && !isSure))
+      return host.isListed && !isOneWord
+  }
+  if (isSure) return true
+  if (endOfRun(nameStart, IS_DIGIT) === nameEnd) return false
 
-  const isRuleWord = wordAt(tables.words, nameStart, nameEnd) !== 0
+  const isRuleWord = isOneWord && wordAt(tables.words, nameStart, nameEnd) !== 0
   if (host.isListed && !isRuleWord) return true
-  if (!isLikely) return false
-  const endsLine = chars[end] <= Char.LineBreak
-  if (isRuleWord) return endsLine && followsCue(tables, start)
-  return endsLine || nameEnd - nameStart >= LONG_NAME || followsCue(tables, start)
+  findLinkWords(tables.linkWords, start, nameEnd)
+  const isMadeUp =
+    !isOneWord || (linkWords.kinds & LinkWord.Name) !== 0 || linkWords.baits > 1
+  // No one sign tells a link from two words, but two do.
+  const signs =
+    Number(isLikelyEnding(ending)) +
+    Number(isMadeUp && !isRuleWord) +
+    Number(chars[end] <= Char.LineBreak || nameEnd - nameStart >= LONG_NAME) +
+    Number(followsCue(tables, start))
+  return signs >= (isRuleWord && start === nameStart ? 3 : 2)
 }
 
 function startsSentence(at: number): boolean {

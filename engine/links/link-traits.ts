@@ -1,5 +1,5 @@
 /** What can be told about a link from its spelling alone. The rules give each trait its weight. */
-import { tokenEnds, tokenStarts, type Signals } from "../matching/signals"
+import type { Signals } from "../matching/signals"
 import { Fact, LinkWord, type Tables } from "../rule-file/layout"
 import { Char, IS_DIGIT, IS_LETTER, IS_WORD_CHAR } from "../text/characters"
 import { chars, endOfRun, isCapital, readsAs } from "../text/fold"
@@ -8,11 +8,13 @@ import type { Link } from "./find-links"
 import type { Host } from "./host"
 import { findLinkWords, hasNearName, linkWords } from "./link-words"
 
-/** Mean surprise of a letter pair, in eighths of a bit, that few real names reach. */
-const RANDOM_SURPRISE = 50
+/** Mean surprise of a letter pair, in eighths of a bit, that 1 in 40 popular domains reaches. */
+const RANDOM_SURPRISE = 41
 const SHORT_NAME = 5
 const PATH_LENGTH_READ = 64
 const TINY_PATH = 3
+const SHORTEST_CODE = 4
+const LETTERS_PER_CHANGE = 7
 
 /** Gives the latest token, a link, its traits. */
 export function noteLink(tables: Tables, signals: Signals, link: Link): void {
@@ -21,7 +23,7 @@ export function noteLink(tables: Tables, signals: Signals, link: Link): void {
   if (link.isEmail) return signals.note(Trait.Email)
   if (host.role === Fact.Known) return signals.note(Trait.KnownLink)
 
-  signals.note(Trait.UnknownLink)
+  signals.note(isShouted(link) ? Trait.ShoutedDomain : Trait.UnknownLink)
   if (link.hasUserInfo) signals.note(Trait.UserInfo)
   if (link.isPlainHttp) signals.note(Trait.PlainHttp)
   if (host.isDisguised) signals.note(Trait.DisguisedHost)
@@ -31,12 +33,25 @@ export function noteLink(tables: Tables, signals: Signals, link: Link): void {
   else if (host.role === Fact.ChatHost) signals.note(Trait.ChatLink)
   else {
     if (host.role === Fact.SharedHost) signals.note(Trait.SharedHost)
-    else if ((host.ending & Fact.RiskyEnding) !== 0) signals.note(Trait.RiskyEnding)
-    else if ((host.ending & Fact.UsualEnding) === 0) signals.note(Trait.RareEnding)
+    else noteEnding(signals, host)
     noteHostWords(tables, signals, host)
     noteHostShape(tables, signals, host)
   }
   if (link.end > link.pathStart + 1) notePath(tables, signals, link)
+}
+
+function noteEnding(signals: Signals, { ending, nameEnd, end }: Host): void {
+  if ((ending & Fact.RiskyEnding) !== 0) signals.note(Trait.RiskyEnding)
+  else if ((ending & Fact.CheapEnding) !== 0) signals.note(Trait.CheapEnding)
+  else if ((ending & Fact.UsualEnding) === 0) signals.note(Trait.RareEnding)
+  else if (end === nameEnd + 4 && readsAs(nameEnd, ".com")) signals.note(Trait.DotCom)
+}
+
+/** "SHOP.COM", the way that a bank's notice prints a merchant. */
+function isShouted({ start, end, host }: Link): boolean {
+  return (
+    start === host.start && end === host.end && isCapital(end - 2) && isCapital(end - 1)
+  )
 }
 
 function subdomainStart(host: Host): number {
@@ -91,6 +106,7 @@ function noteHostShape(tables: Tables, signals: Signals, host: Host): void {
     }
   }
 
+  if (start === host.start) signals.note(Trait.NoWww)
   if (start < nameStart) signals.note(Trait.Subdomain)
   if (nameHyphens > 0) signals.note(Trait.HyphenInDomain)
   if (hyphens > 1) signals.note(Trait.HyphensInHost)
@@ -115,7 +131,7 @@ function notePath(tables: Tables, signals: Signals, link: Link): void {
     const partEnd = endOfRun(part, IS_WORD_CHAR)
     if (isCode(part, partEnd)) hasCode = true
     else if (partEnd > part + 1) {
-      if (readsAs(part - 1, ".php")) signals.note(Trait.ScriptPath)
+      if (chars[part - 1] === Char.Dot && isRiskyFile(part)) signals.note(Trait.FilePath)
       findLinkWords(tables.linkWords, part, partEnd)
       if ((linkWords.kinds & LinkWord.Name) !== 0) signals.note(Trait.NameInPath)
       if (linkWords.baits > 0) signals.note(Trait.BaitInPath)
@@ -123,37 +139,23 @@ function notePath(tables: Tables, signals: Signals, link: Link): void {
     part = partEnd
   }
   if (hasCode) signals.note(Trait.CodePath)
+  if (hasCode && endOfRun(start, IS_WORD_CHAR) === link.end)
+    signals.note(Trait.LoneCodePath)
   if (end - start <= TINY_PATH) signals.note(Trait.TinyPath)
+}
+
+function isRiskyFile(extension: number): boolean {
+  return (
+    readsAs(extension, "php") || readsAs(extension, "apk") || readsAs(extension, "exe")
+  )
 }
 
 /** "aj4BdNxG": it keeps changing between digits, capitals and small letters. */
 function isCode(start: number, end: number): boolean {
   let changes = 0
-  for (let at = start + 2; at < end; at++) {
+  for (let at = start + 1; at < end; at++) {
     const isSameKind = IS_LETTER[chars[at]] === IS_LETTER[chars[at - 1]]
     if (!isSameKind || (isCapital(at) && !isCapital(at - 1))) changes++
   }
-  return changes >= 2 && changes * 6 >= end - start
-}
-
-const SHORTEST_SHARED_WORD = 3
-const LETTERS_COMPARED = 5
-
-/** Whether the text names the domain's owner, as "Maple Dental" does for mapledental.com. */
-export function isNamedInText(host: Host, lastToken: number): boolean {
-  const { nameStart, nameEnd } = host
-  for (let token = 1; token <= lastToken; token++) {
-    const word = tokenStarts[token]
-    const length = Math.min(tokenEnds[token] - word, LETTERS_COMPARED)
-    if (!isCapital(word) || length < SHORTEST_SHARED_WORD) continue
-    if (word <= nameStart && nameStart < tokenEnds[token]) continue
-    // So short a word turns up inside names by chance.
-    const lastStart = length === SHORTEST_SHARED_WORD ? nameStart : nameEnd - length
-    for (let at = nameStart; at <= lastStart; at++) {
-      let same = 0
-      while (same < length && chars[at + same] === chars[word + same]) same++
-      if (same === length) return true
-    }
-  }
-  return false
+  return end - start >= SHORTEST_CODE && changes * LETTERS_PER_CHANGE >= end - start
 }

@@ -29,11 +29,8 @@ export function findLinkWords(trie: Uint16Array, start: number, end: number): vo
     const next = wordEnd
     const counts =
       kind !== 0 &&
-      ((kind & LinkWord.NeedsBounds) === 0 ||
-        (at === bound &&
-          (next === end ||
-            IS_LETTER[chars[next]] === 0 ||
-            longestWord(trie, next, end) !== 0)))
+      ((kind & LinkWord.NeedsBoundBefore) === 0 || at === bound) &&
+      ((kind & LinkWord.NeedsBoundAfter) === 0 || isBound(trie, next, end))
     if (counts) {
       linkWords.kinds |= kind
       if ((kind & LinkWord.Bait) !== 0) linkWords.baits++
@@ -41,6 +38,10 @@ export function findLinkWords(trie: Uint16Array, start: number, end: number): vo
       at = bound = next
     } else if (IS_LETTER[chars[at++]] === 0) bound = at
   }
+}
+
+function isBound(trie: Uint16Array, at: number, end: number): boolean {
+  return at === end || IS_LETTER[chars[at]] === 0 || longestWord(trie, at, end) !== 0
 }
 
 /** Reads over one hyphen at a time, for "wells-fargo". */

@@ -83,10 +83,11 @@ export function isTollFree(digits: ArrayLike<number>, area: number): boolean {
   return second === Char.Zero || (second > TWO && second <= EIGHT)
 }
 
-function isDateOrAmount({ sizes, separator }: DigitGroups): boolean {
-  const firstThree = Math.floor(
-    sizes / 10 ** Math.max(0, Math.floor(Math.log10(sizes)) - 2)
+function isDateOrAmount({ sizes, groups, separator }: DigitGroups): boolean {
+  if (groups > 1 && separator === Char.Dot && sizes % 10 <= 3) return true
+  let firstThree = sizes
+  while (firstThree > 999) firstThree = Math.floor(firstThree / 10)
+  return (
+    firstThree === 422 || firstThree === 224 || firstThree === 124 || firstThree === 214
   )
-  const isDate = firstThree === 422 || firstThree === 224 || firstThree === 124
-  return isDate || firstThree === 214 || (separator === Char.Dot && sizes % 10 <= 3)
 }

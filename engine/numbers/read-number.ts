@@ -81,7 +81,9 @@ function readPhone(tables: Tables, start: number, limit: number): boolean {
     const end = readGroup(at)
     if (end === at) break
     if (number.groups === 1) number.separator = chars[end]
-    const goesOn = IS_TIGHT[chars[end]] === 1 && IS_DIGIT[chars[end + 1]] === 1
+    // Two whole numbers may be given as "07700900123/07700900456".
+    const goesOn =
+      IS_TIGHT[chars[end]] === 1 && IS_DIGIT[chars[end + 1]] === 1 && end - at < 10
     const shape = goesOn || chars[end] === Char.Currency ? Shape.None : shapeOf(number)
     if (shape !== Shape.None && shape >= best) {
       best = shape

@@ -127,6 +127,8 @@ export const enum Fact {
   NearName = 1 << 11,
   OwnPhone = 1 << 12,
   HomeCallingCode = 1 << 13,
+  CheapEnding = 1 << 14,
+  LikelyEnding = RiskyEnding | CheapEnding | UsualEnding,
 }
 
 /** The values of the `linkWords` trie. */
@@ -136,6 +138,7 @@ export const enum LinkWord {
   Bait = 1 << 2,
   Ending = 1 << 3,
   Filler = 1 << 4,
-  /** Counts only between dots, hyphens, digits or other link words: not "ups" in "groups". */
-  NeedsBounds = 1 << 5,
+  /** A bound is a dot, hyphen, digit or other link word. So "groups" holds no "ups". */
+  NeedsBoundBefore = 1 << 5,
+  NeedsBoundAfter = 1 << 6,
 }

@@ -17,6 +17,7 @@ import { Mark, chars, endOfRun, isCapital, marks } from "./fold"
 export const IS_JOINER = charSet(" \n-._*&/,+~|^:")
 
 const SHORTEST_PART = 4
+const SHORTEST_GLUED_NUMBER = 3
 const SHORTEST_SPLIT_WORD = 5
 /** The most spaced letters taken as the ending of a stem. */
 const LONGEST_ENDING = 8
@@ -139,10 +140,9 @@ function substitute(
 
 /** The "A" of "CitiAlert", or the "8" of "call8005550142". */
 function startsNewPart(at: number): boolean {
-  if (at - wordStart < SHORTEST_PART || IS_LETTER[chars[at - 1]] === 0) return false
-  return isCapital(at)
-    ? !isCapital(at - 1)
-    : IS_DIGIT[chars[at]] === 1 && IS_DIGIT[chars[at + 1]] === 1
+  if (IS_LETTER[chars[at - 1]] === 0) return false
+  if (isCapital(at)) return at - wordStart >= SHORTEST_PART && !isCapital(at - 1)
+  return at - wordStart > 1 && endOfRun(at, IS_DIGIT) - at >= SHORTEST_GLUED_NUMBER
 }
 
 /** Takes the "e d" of "s u s p e n d e d", unless the spacing runs on into other words. */

@@ -15,6 +15,7 @@ list account-locked
   @locked ..4 (account | accounts | acct | card | access | banking | profile | wallet | id)
   (temporar* | permanent*) ..1 @locked | locked out
   (account | card | profile) ..4 (closed | at risk | under review | expired)
+  (limited | restricted) (what | your) | (transfer | payment | funds | deposit) ..5 (on hold | held | frozen | blocked)
 
 list lock-threat
   (avoid | prevent | risk | result in | lead to) ..4 (@locked | cancellation | interruption | loss | losing | closing)
@@ -23,13 +24,13 @@ list lock-threat
   (keep | continue) ..3 (account | using) ..3 (open | active | account | service*)
 
 list strange-activity
-  (unusual | suspicious | unauthori* | unrecogni* | irregular | abnormal | fraudulent | strange | illegal | unknown | unverified) ..3 (activit* | transaction* | login* | log | logon | sign | signin | access | attempt* | charge* | payment* | purchase* | transfer* | device | withdrawal* | location | use | usage)
+  (unusual | suspicious | unfamiliar | unauthori* | unrecogni* | irregular | abnormal | fraudulent | strange | illegal | unknown | unverified) ..3 (activit* | transaction* | login* | log | logon | sign | signin | access | attempt* | charge* | payment* | purchase* | transfer* | device | withdrawal* | location | use | usage)
   security (reason* | concern* | issue* | breach | risk | purposes | measure* | check) | for your (security | protection | safety)
   (someone | somebody) ..4 (tried | trying | attempt* | access* | logged | signed | used | using | changed)
   (detect* | notic* | identified) ..4 (problem | issue | error | fraud | activity)
 
 list new-device
-  new ..1 (device | payee | recipient | beneficiary | login | signin | sign in | location | direct debit | standing order | browser)
+  new ..1 (device | payee | recipient | beneficiary | login | signin | sign in | direct debit | standing order | browser) | from a new location
   (payee | device | recipient | beneficiary) ..6 (added | add | paired | pairing | registered | linked | request* | created | set up)
   (login | log in | signin | sign in | logged in | signed in | accessed) ..2 (attempt* | from | detected)
   (password | email | phone number | address | pin | passcode) ..3 (changed | reset | change request)
@@ -37,22 +38,25 @@ list new-device
 
 list not-you
   (if | was) ..3 (not | wasnt | isnt | werent | nt) ..2 (you | yours | u) | not (you | u)
-  (didnt | did not | did nt | dont | do not | havent | have not | never) ..1 (authori* | recogni* | request* | make | made | initiate* | place* | attempt* | approve* | order* | do this | perform* | add | purchase*)
-  if ..2 (unrecogni* | unauthori* | incorrect | fraud*) | (was | is) (this | it | that) you | not (authori* | recogni*)
+  (didnt | did not | did nt | dont | do not | havent | have not | never) ..1 (authori* | recogni* | request* | make | made | initiate* | place* | attempt* | approve* | order* | do this | perform* | add | purchase* | book* | buy | send | sign)
+  if ..2 (unrecogni* | unauthori* | incorrect | fraud*) | was (this | it | that) you | not (authori* | recogni*)
+  if you (do | did) not (please | contact | call | kindly) | (didnt | did not) do (this | it | that)
 
 list cancel-charge
   to (cancel | dispute | reverse | decline | reject | deny | void)
   (cancel | stop | block | dispute | reverse | report) (it | this | them | the | now | here | immediately | payment | order | transaction)
   (cancel* | refund | dispute*) ..3 (call | contact | visit | via | click | at)
+  to stop (this | it | payment | the) | cancel (request | at | via) | (prefer | wish | want) (not to | to cancel | to stop)
 
 list charged
   (payment | purchase | charge | transaction | transfer | withdrawal | wire | order | debit | zelle) ..5 <amount>
   <amount> ..5 (charged | debited | deducted | withdrawn | billed | purchase | charge | transfer | transaction | attempted | pending | payment to)
   (charged | debited | billed | sent | spent | paid | bought | authorized | authorised) ..4 <amount>
   (withdrawal | transfer | payment | wire) ..6 (initiated | pending | requested | attempted | being | scheduled | processing | in progress)
+  <amount> ..3 (withdrawn | taken | will be) | (deduction | booking | subscription) ..4 <amount>
 
 list verify-details
-  (verif* | confirm* | updat* | validat* | authenticat* | review | reconfirm | reverify | complete | provide | submit | enter | fill) ..3 (identity | details | detail | information | info | informations | credentials | account | accounts | billing | kyc | pan | yourself | ownership | records | data | wallet)
+  (verif* | confirm* | updat* | validat* | authenticat* | review | reconfirm | reverify | complete | provide | submit | enter | fill) ..3 (identity | details | detail | information | info | informations | credentials | account | accounts | billing | kyc | pan | yourself | ownership | records | data | wallet | document* | card)
   (identity | account | security | details | id) (verification | validation | confirmation | update)
   (verification | validation | update) ..2 (required | needed | pending | failed | incomplete)
   (unable | could not | couldnt | cannot | cant | failed) ..2 (verify | validate | confirm)

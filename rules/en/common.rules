@@ -4,10 +4,11 @@ list call-word
   call | calling | callback | ring | phone | dial | tel | telephone | ph | contact | reach | speak | talk
   helpline | hotline | helpdesk | desk | line | support | care | whatsapp | text | txt | message | sms
   toll free | customer service | enquiries | agent
+  inf | info | queries | questions | cancellations
 
 list reference-word
   order | tracking | ref | reference | invoice | account | acct | case | claim | policy | ticket | id
-  confirmation | code | pin | otp | member | booking | rx | prescription | shipment | parcel | package
+  confirmation | code | pin | otp | member | booking | rx | prescription | shipment | parcel | package | mtcn | txn
 
 list spelt-digit
   zero | one | two | three | four | five | six | seven | eight | nine
@@ -22,6 +23,7 @@ list hurry
   within ..1 (<digits> | 24hrs | 48hrs | 24h | 48h | 12hrs) | in the next ..1 (hour* | minutes)
   (before | by) (midnight | end of day | tonight) | last chance | time sensitive | promptly | hurry
   (expires | expire | expiring | ends | closes) ..1 (today | tonight | soon) | action (required | needed)
+  (last | final) (attempt | chance | reminder | day) | asap | quickly
 
 list alarm-heading
   <start> ..3 (alert | alerts | alrt | warning | attention | attn | notice | notification | important)
@@ -44,6 +46,7 @@ list asks-answer
   reply | respond | (text | txt | message | msg | whatsapp | email | contact) (me | us | back | him | her)
   (send | text | give | provide | tell | forward | read | share) ..1 (me | us | your | the | back | it | a photo)
   let me know | get back to | interested
+  (may | can | shall) i ..1 (share | send | tell) | (text | send) (yes | info | 1 | start) | (can | could | would) you
 
 list reopen-trick
   (reply | respond | send | type | text) ..2 (y | 1 | yes | ok | a) ..12 (reopen* | re open | exit | activat* link)
@@ -52,19 +55,22 @@ list reopen-trick
 
 list asks-secret
   !(never | not | dont | wont) ..6 (reply | respond | text | send | provide | give | enter | read | tell | forward | confirm | verify | need | ready) ..6 @secret
-  (have | with) your ..2 (card | ssn | pin) ..3 (ready | hand | handy)
+  have ..6 (card | ssn | pin) ..3 (ready | hand | handy) | with ..2 (ssn | pin | password | card number* | (bank | debit) (card | details | info))
+  code ..4 (sent | went) ..8 (send | read | forward | text) (it | that | me) | send ..2 name ..4 (address | age | bank | occupation)
 
 list secret
   pin | cvv | ssn | password | passcode | (social security | card | routing | medicare | insurance | beneficiary) number
   sort code | maiden name | memorable word | (bank | banking | card | debit | credit card) (details | info | information)
   (seed | recovery | secret) phrase | 16 digit | (digit | digits) (code | number) | code ..2 (sent | received | receive | get | got)
   photo of ..3 (card | id | license | licence | passport) | (online | banking) (username | login)
+  (medicare | fsa) id | memorable information | (bank | checking) account number | 16 digits | security code
 
 list odd-payment
   (pay* | buy | purchase | send | get | need | grab | accept* | by | with | via | in | using) ..4 (gift (card | cards) | giftcard* | bitcoin | btc | usdt | crypto | moneypak | moneygram | western union | prepaid | green dot)
   (apple | itunes | steam | google play | amazon | target | vanilla) ..1 (cards | vouchers) | scratch ..4 (codes | back)
   pay* ..2 (by | with | via | through) (zelle | cash app | cashapp | wire) | (safe | secure | holding) (account | wallet)
   cashiers check | courier ..3 collect
+  (protected | secure | safe | government) (account | vault | locker) | (move | transfer) your (funds | money | savings | assets) | anydesk | teamviewer | barcode ..4 cash
 
 list secrecy
   (dont | not) (tell | mention | discuss) ..3 (anyone | anybody | mom | mum | dad | family | staff | bank)

@@ -2,9 +2,10 @@
 
 list parcel
   parcel | parcels | package | packages | pkg | shipment | shipments | consignment | item | goods | delivery | mail
+  deliveries | box | order | shipping
 
 list parcel-stuck
-  @parcel ..7 (held | hold | stuck | suspend* | detained | seized | stopped | undeliver* | blocked | withheld | returned | unclaimed | failed | unsuccessful)
+  @parcel ..7 (held | hold | stuck | suspend* | detained | seized | stopped | undeliver* | blocked | withheld | returned | unclaimed | failed | unsuccessful | stop | depot | warehouse | customs)
   @parcel ..5 (pending | awaiting | waiting)
   (unable | cannot | cant | couldnt | could not | can not | failed | tried | attempted | wasnt able | not able | trouble | hard time) ..4 (deliver* | ship | dispatch*)
   (missed | failed | unsuccessful | attempted) ..2 (delivery | parcel | package) | (we | driver | courier) missed you
@@ -15,11 +16,13 @@ list bad-address
   (incomplete | incorrect | invalid | wrong | missing | unclear | insufficient | damaged | illegible | lack | correct) ..4 (address* | zip | zipcode | postcode | postal code | (house | street | door | apartment | unit) number | label)
   (address | zip | postcode | label) ..4 (incomplete | incorrect | invalid | wrong | missing | unclear | error | mismatch | damaged | problem | issue)
   (update | confirm | verify | reconfirm | provide | enter | complete | fix) ..3 (address | zip code | postcode)
+  address ..8 (needs | need | must) ..3 updated | (missing | incomplete | lack | wrong | incorrect) ..3 (details | information | street)
 
 list parcel-fee
   (shipping | delivery | redelivery | postage | postal | customs | custom | import | handling | clearance | storage) ..1 (fee | fees | charge | charges | duty | duties | cost | costs | tax | surcharge)
   (unpaid | underpaid | insufficient | outstanding | excess | pay) ..2 (postage | shipping | customs | duty | duties)
   @parcel ..10 (fee | fees | surcharge | owed | unpaid | duty) | (owed | due | fee | pay) ..3 your @parcel
+  postage ..2 (short | due | owed)
 
 list rebook
   redeliver* | re deliver* | (reschedul* | rebook* | rearrange | arrange | schedule | book | redirect | release) ..4 (@parcel | new date)

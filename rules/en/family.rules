@@ -1,8 +1,12 @@
 # "Mum, this is my new number", and other pleas from someone who claims to be close.
 
+list kin
+  mum | mom | mam | mummy | mommy | mama | mother | dad | daddy | papa | father | grandma | grandpa | granny | gran | nan | nana | nanny | grandad | granddad | grandmother | grandfather | auntie | aunt | uncle
+
 list relative
-  <start> ..3 (mum | mom | mam | mummy | mommy | mama | mother | dad | daddy | papa | father | grandma | grandpa | granny | gran | nan | nana | nanny | grandad | granddad | grandmother | grandfather | auntie | aunt | uncle)
+  <start> ..2 @kin | @kin (its | im | i | my | this | please | can)
   (its | this is | im) your ..1 (son | daughter | grandson | granddaughter | grandchild | nephew | niece | child | eldest | oldest | youngest | favorite | favourite)
+  (hi | hey | hello | hiya | morning | evening) @kin
 
 list phone-lost
   (phone | phones | mobile | cell | iphone | screen) ..5 (broke* | smashed | lost | stolen | died | dead | damaged | cracked | water | toilet | sink | bath | repair* | not working | stopped working | wont turn)
@@ -16,6 +20,7 @@ list asks-money
   (pay | paying | settle | cover) ..3 (bill | bills | invoice | rent | something | it for me | fine | fee) | (help | need) ..4 (payment | payments | bill | money | cash | <amount>)
   (send | transfer | lend | loan | wire | zelle | venmo | borrow | spot) ..3 (money | cash | <amount> | <digits> | funds)
   pay ..2 back | (cant | cannot | unable to | locked out) ..4 (bank* | account) | bail
+  make a ..1 (payment | transfer) | (bank | banking) app | (bill | bills | invoice) to pay
 
 list asks-favour
   (need | do me | ask | have) ..2 (favor | favour) | need ..1 help | can you help | its (urgent | important)

@@ -5,6 +5,7 @@ list benefit-offer
   stimulus | economic impact | (relief | support | hardship | inflation | living | fuel | heating | energy | covid) ..1 (payment* | check* | fund* | grant* | allowance | rebate | subsidy | scheme)
   (unclaimed | unemployment | pending) ..1 (benefit* | funds | money | refund | property) | (senior | federal | free) grant*
   (flex | grocery | food | spending) ..1 (card | allowance) | subsidy
+  cost of living | born before | (extra | additional) ..3 (benefits | social security) | giveback | back taxes ..8 (elimin* | forgiv* | program*)
 
 list eligible
   eligible | entitled | qualify | qualified | qualifies | you are (due | owed) | youre (due | owed) | underpaid | overpaid | overcharged

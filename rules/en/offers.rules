@@ -3,6 +3,7 @@
 list won
   (you | u | youve | number | mobile | name) ..3 (won | awarded | selected | chosen | picked | drawn) | (have | has | ve) win
   winner | winners | winnings | jackpot | lottery | lotto | sweepstake* | lucky | (1st | 2nd | 3rd | first | second | third) (place | prize)
+  (picked | selected | chosen) you | powerball | mega millions | you (are | re) ..3 (selections | finalist*)
 
 list congratulations
   congrat* | good news | great news
@@ -10,6 +11,7 @@ list congratulations
 list gift
   prize | prizes | reward | rewards | bonus | voucher | giveaway | raffle | freebie | cash award
   (free | little | small | special | exclusive | surprise | your | a | complimentary) ..1 (gift | present | surprise | cruise | vacation | holiday)
+  give away | vouchers | store credit | gift for you | (set | put) ..2 aside for you
 
 list claim
   claim | claiming | redeem | unclaimed | collect your | to collect | (to | and) receive (your | it | the) | accept ..2 (payment | funds | transfer | money)
@@ -21,43 +23,52 @@ list thanks-for-paying
   (bill | payment) ..5 (paid | processed | received | cleared) ..12 (gift | reward | surprise | prize | something | present | freebie)
   (sorry | apolog*) ..8 (signal | outage | coverage | disruption) ..12 (gift | reward | compensat*)
   (survey | questions | questionnaire) ..8 (gift | reward | prize | <amount> | free) | (<amount> | gift | reward | free) ..8 survey
+  (thanks | thank you) ..2 (paying | payment | loyal*) ..14 (gift | reward | surprise | prize | something | present) | (invoice | bill) ..12 (little | tiny | small) (gift | something)
 
 list money-waiting
   (refund | rebate | reimbursement | compensation | payout | settlement | deposit | funds | cashback | overpayment) ..7 (pending | waiting | available | ready | approved | awaiting | unclaimed | owed | issued)
   (pending | outstanding | unclaimed | owed | due | owes you | owe you) ..3 (refund | rebate | compensation | payout | reimbursement)
   (refund | rebate | compensation | reimbursement) ..2 <amount> | <amount> ..1 (refund | rebate | compensation)
   (sent | send) you ..2 (money | <amount> | payment) | (received | credited) ..3 (<amount> | btc | bitcoin | usdt)
+  (money | funds | cash) ..3 owed to you | <amount> ..2 (ready | waiting | available) ..2 (deposit | you | claim) | incoming (transfer | payment) | (overpaid | overcharged | over charged) ..3 <amount>
 
 list loan-offer
   (loan | funding | cash advance | credit line) ..6 (approved | accepted | preapproved | ready | available) | (approved | preapproved | pre approved) ..5 (<amount> | loan)
   (no | bad | regardless of | without) credit | (loan | debt | tax) ..1 (forgiv* | relief | write off | written off | discharge | settlement) | (wipe | erase | eliminate | write off) ..4 debt*
+  forgiveness | tax resolution | (lower | drop | reduce) your ..1 (rate | interest | debt)
 
 list advance-fee
-  (processing | release | activation | transfer | insurance | admin | administration | clearance | handling | upfront | refundable | port | registration | enrollment | setup | one time) ..1 (fee | fees | deposit)
+  (processing | release | activation | transfer | insurance | clearance | handling | upfront | refundable | port | registration | enrollment | setup | one time) ..1 (fee | fees | deposit)
   (just | only) (pay | cover) | (fee | deposit | tax | taxes) ..4 (release* | unlock*)
+  up front | in advance | timeshare | prepay
 
 list job-offer
   (part time | parttime | remote | online | flexible | home based | full time) ..3 (job | jobs | work | position* | role* | opportunit* | assistant* | staff | employee*)
   work* from home | mystery shopper* | secret shopper* | (hiring | recruit*) | your (resume | cv | profile) ..5 (recommend* | selected | impress* | match* | found)
   (rating | liking | like | reviewing | boost* | optimiz* | optimis*) ..2 (videos | products | hotels | apps | posts | movies) | (wrap | decal*) ..4 (car | vehicle)
+  part timer* | (package | parcel) inspector | reship* | (review | rating | online | simple) (task | tasks) | (background | resume) ..3 recommended | recruitment | no interview
 
 list easy-pay
   (<amount> | usd | gbp | <digits>) ..2 (daily | weekly | (a | per | every | each) (day | week | task))
   (daily | day) ..1 (salary | pay | income | wage* | earning* | payout) | (salary | paid | pay | settled) ..1 daily
   (earn | make | making | earning) ..3 <amount> | no experience | (60 | 30 | 90 | 20) ..2 (minutes | mins) ..1 day
+  (salary | pay | paying | pays | commission) ..4 (daily | (a | per) day) | instant pay | from your phone
 
 list investment
   (guaranteed | daily | weekly | monthly | high | huge) ..2 (return* | profit* | gains | yield) | (double | triple | multiply) your
   (crypto* | bitcoin | btc | forex | stock | stocks | trading | investment | gold | mining) ..3 (group | signal* | tips | picks | platform | opportunit* | club | mentor | expert | bot | profit* | program*)
   airdrop | presale | passive income | insider | risk free | (recover* | retriev*) ..4 (lost | stolen) | (lost | stolen) ..4 (crypto* | funds | scam)
+  (zero | no) risk | turn <amount> into | (vip | trading | stock) group | i trade | (weekly | monthly) returns | (bond | return* | profit*) ..4 guaranteed | connect ..1 wallet | blockchain | gold (futures | options)
 
 list inheritance
   inherit* | next of kin | deceased | late client | (same | your) (surname | last name) | (donat* | share | split) ..6 million | business proposal
   <amount> million | million (dollars | pounds | euros | usd)
+  barrister | widow ..12 (leave | donat* | fund*) | donating ..3 <amount>
 
 list message-waiting
   (new | missed | unread | pending | 1) ..1 (voicemail* | voice (message | mail | note) | mms) | (secure | important | unread) (message | document)
   (is | was) (this | that) you in | your (photos | pictures | pics | video) ..4 (posted | leaked | uploaded | online)
+  voicemail ..6 (listen | install | download) | (install | download) the (player | viewer)
 
 list chat-app
   whatsapp | telegram | wechat | viber

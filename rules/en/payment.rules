@@ -11,6 +11,7 @@ list fine-owed
   (traffic | parking | speeding | moving | camera) ..1 (ticket* | fine | fines | violation* | citation* | penalty | offence* | offense* | infraction* | charge)
   penalty charge | pcn | (@owed | pay | settle) ..2 (fine | fines | citation* | ticket | penalty)
   (vehicle | car | road) tax ..6 (@owed | failed | expired | due) | untaxed
+  (@owed) ..2 (parking | traffic) | parking (invoice | balance | fee) | (speed | red light | traffic) camera | clean air zone
 
 list penalty-threat
   (legal | enforcement | court | further) (action | proceedings | consequences) | prosecut* | bailiff* | garnish* | lien | levy | lawsuit | sued
@@ -18,6 +19,7 @@ list penalty-threat
   (suspend* | suspension | revok*) ..4 (license | licence | registration | driving)
   credit (score | rating | report | bureau*) | (report* | refer*) ..3 (dmv | collection*) | impound* | seiz*
   (additional | excessive | increased | further | extra) ..1 (fees | penalt* | fines | charges) | penalties
+  process server | (be | being) served | clamp* | remove goods | high court | late (fee | fees) ..8 (settle | promptly) | avoid ..2 (fine | fines | penalty)
 
 list cut-off
   (power | electric* | gas | water | energy | supply | service | meter | line) ..7 (disconnect* | shut off | shutoff | cut | terminated | turned off)
@@ -43,6 +45,7 @@ list auto-renewed
   auto (renew* | debit*) | autorenew* | renewal ..4 (<amount> | processed | successful | completed)
   (thanks | thank you) for ..2 (order | purchase | payment | renew* | subscri*) | order ..4 (placed | confirmed)
   (invoice | receipt) ..8 <amount>
+  (plan | cover | membership) ..4 (extended | lapsed) ..6 <amount> | (taken | debited | charged | deducted) ..2 automatically
 
 list dear-item
   iphone* | macbook* | ipad* | airpods | playstation | ps5 | xbox | galaxy | laptop | oled | smart tv | apple watch | dyson

@@ -1,444 +1,326 @@
 # Written by `npm run fit`, which replaces this file.
 
-rule phrase.accept.link 0.25 en wording
-  all accept, @suspect-link
-rule phrase.account.link 0.09 en wording
-  all account, @suspect-link
-rule phrase.account-on.link 0.05 en wording
-  all account on, @suspect-link
-rule phrase.address.link 0.18 en wording
-  all address, @suspect-link
-rule phrase.alert.link 0.25 en wording
-  all alert, @suspect-link
-rule phrase.all.link 0.09 en wording
-  all all, @suspect-link
-rule phrase.and-update.link 0.17 en wording
-  all and update, @suspect-link
-rule phrase.another.link 0.21 en wording
-  all another, @suspect-link
-rule phrase.apple.link 0.1 en wording
-  all apple, @suspect-link
-rule phrase.approve.link 0.17 en wording
-  all approve, @suspect-link
-rule phrase.attempt.call 0.07 en wording
-  all attempt, @callback
-rule phrase.bank.call 0.04 en wording
-  all bank, @callback
-rule phrase.be-suspended.link 0.06 en wording
-  all be suspended, @suspect-link
+rule phrase.account.link 0.14 en wording
+  all account, @lured-link
+rule phrase.active.link 0.06 en wording
+  all active, @lured-link
+rule phrase.address.link 0.25 en wording
+  all address, @lured-link
+rule phrase.agent.call 0.05 en wording
+  all agent, @lured-call
+rule phrase.amazon.call 0.25 en wording
+  all amazon, @lured-call
+rule phrase.amount.link 0.07 en wording
+  all amount, @lured-link
+rule phrase.app.call 0.04 en wording
+  all app, @lured-call
+rule phrase.application.link 0.08 en wording
+  all application, @lured-link
+rule phrase.approved.link 0.16 en wording
+  all approved, @lured-link
+rule phrase.approved.call 0.13 en wording
+  all approved, @lured-call
+rule phrase.arrest.call 0.25 en wording
+  all arrest, @lured-call
+rule phrase.back.link 0.15 en wording
+  all back, @lured-link
+rule phrase.balance.link 0.09 en wording
+  all balance, @lured-link
 rule phrase.being.call 0.25 en wording
-  all being, @callback
-rule phrase.bitcoin.link 0.09 en wording
-  all bitcoin, @suspect-link
-rule phrase.block.link 0.15 en wording
-  all block, @suspect-link
-rule phrase.blocked.link 0.06 en wording
-  all blocked, @suspect-link
-rule phrase.can.link 0.17 en wording
-  all can, @suspect-link
+  all being, @lured-call
+rule phrase.bill.link 0.19 en wording
+  all bill, @lured-link
+rule phrase.bitcoin.link 0.15 en wording
+  all bitcoin, @lured-link
+rule phrase.call-our.call 0.25 en wording
+  all call our, @lured-call
 rule phrase.cancel.link 0.25 en wording
-  all cancel, @suspect-link
-rule phrase.card-is.call 0.22 en wording
-  all card is, @callback
-rule phrase.check.link 0.25 en wording
-  all check, @suspect-link
-rule phrase.claim.link 0.25 en wording
-  all claim, @suspect-link
-rule phrase.click-on.link 0.06 en wording
-  all click on, @suspect-link
-rule phrase.come.link 0.23 en wording
-  all come, @suspect-link
-rule phrase.confirm-the.link 0.11 en wording
-  all confirm the, @suspect-link
-rule phrase.confirmation.link 0.12 en wording
-  all confirmation, @suspect-link
+  all cancel, @lured-link
+rule phrase.card-is.call 0.25 en wording
+  all card is, @lured-call
+rule phrase.care.call 0.18 en wording
+  all care, @lured-call
+rule phrase.cash.link 0.05 en wording
+  all cash, @lured-link
+rule phrase.cash.call 0.12 en wording
+  all cash, @lured-call
+rule phrase.charge.link 0.06 en wording
+  all charge, @lured-link
+rule phrase.choose.link 0.15 en wording
+  all choose, @lured-link
+rule phrase.click.link 0.23 en wording
+  all click, @lured-link
+rule phrase.coinbase.call 0.23 en wording
+  all coinbase, @lured-call
+rule phrase.come.link 0.25 en wording
+  all come, @lured-link
+rule phrase.company.call 0.07 en wording
+  all company, @lured-call
+rule phrase.confirm.link 0.12 en wording
+  all confirm, @lured-link
+rule phrase.confirm-the.link 0.13 en wording
+  all confirm the, @lured-link
 rule phrase.congratulations.link 0.25 en wording
-  all congratulations, @suspect-link
-rule phrase.contact.link 0.15 en wording
-  all contact, @suspect-link
-rule phrase.contact-you.call 0.25 en wording
-  all contact you, @callback
-rule phrase.continue.link 0.08 en wording
-  all continue, @suspect-link
+  all congratulations, @lured-link
+rule phrase.contact.link 0.21 en wording
+  all contact, @lured-link
 rule phrase.cost.call 0.25 en wording
-  all cost, @callback
-rule phrase.covid.link 0.18 en wording
-  all covid, @suspect-link
-rule phrase.customer.call 0.13 en wording
-  all customer, @callback
-rule phrase.day.link 0.08 en wording
-  all day, @suspect-link
-rule phrase.dear.link 0.16 en wording
-  all dear, @suspect-link
-rule phrase.debit.link 0.04 en wording
-  all debit, @suspect-link
-rule phrase.deliver.link 0.09 en wording
-  all deliver, @suspect-link
-rule phrase.delivery.link 0.13 en wording
-  all delivery, @suspect-link
-rule phrase.delivery.call 0.25 en wording
-  all delivery, @callback
-rule phrase.deposit.link 0.25 en wording
-  all deposit, @suspect-link
-rule phrase.depot.link 0.12 en wording
-  all depot, @suspect-link
+  all cost, @lured-call
+rule phrase.credit.link 0.07 en wording
+  all credit, @lured-link
+rule phrase.customer-your.call 0.25 en wording
+  all customer your, @lured-call
+rule phrase.day.link 0.2 en wording
+  all day, @lured-link
+rule phrase.dear.link 0.23 en wording
+  all dear, @lured-link
+rule phrase.deliver.link 0.19 en wording
+  all deliver, @lured-link
+rule phrase.deposit.link 0.19 en wording
+  all deposit, @lured-link
+rule phrase.depot.link 0.23 en wording
+  all depot, @lured-link
 rule phrase.detail.link 0.25 en wording
-  all detail, @suspect-link
-rule phrase.details.link 0.04 en wording
-  all details, @suspect-link
+  all detail, @lured-link
 rule phrase.device.link 0.23 en wording
-  all device, @suspect-link
-rule phrase.did.link 0.1 en wording
-  all did, @suspect-link
-rule phrase.draw.link 0.12 en wording
-  all draw, @suspect-link
-rule phrase.draw.call 0.12 en wording
-  all draw, @callback
-rule phrase.driver.link 0.14 en wording
-  all driver, @suspect-link
+  all device, @lured-link
+rule phrase.do-not.call 0.25 en wording
+  all do not, @lured-call
+rule phrase.draw.link 0.2 en wording
+  all draw, @lured-link
 rule phrase.due-to.link 0.25 en wording
-  all due to, @suspect-link
-rule phrase.e.link 0.13 en wording
-  all e, @suspect-link
-rule phrase.enable.link 0.11 en wording
-  all enable, @suspect-link
-rule phrase.ends.link 0.22 en wording
-  all ends, @suspect-link
-rule phrase.enter.link 0.2 en wording
-  all enter, @suspect-link
-rule phrase.find.link 0.25 en wording
-  all find, @suspect-link
-rule phrase.follow.link 0.1 en wording
-  all follow, @suspect-link
-rule phrase.friend.link 0.25 en wording
-  all friend, @suspect-link
+  all due to, @lured-link
+rule phrase.enable.link 0.08 en wording
+  all enable, @lured-link
+rule phrase.enter.link 0.14 en wording
+  all enter, @lured-link
+rule phrase.federal.call 0.25 en wording
+  all federal, @lured-call
+rule phrase.follow.link 0.19 en wording
+  all follow, @lured-link
 rule phrase.frm.link 0.25 en wording
-  all frm, @suspect-link
-rule phrase.get-your.link 0.1 en wording
-  all get your, @suspect-link
-rule phrase.give.link 0.1 en wording
-  all give, @suspect-link
-rule phrase.go.link 0.05 en wording
-  all go, @suspect-link
-rule phrase.guaranteed.call 0.17 en wording
-  all guaranteed, @callback
-rule phrase.her.link 0.25 en wording
-  all her, @suspect-link
-rule phrase.here.link 0.19 en wording
-  all here, @suspect-link
-rule phrase.how.link 0.08 en wording
-  all how, @suspect-link
-rule phrase.hr.link 0.05 en wording
-  all hr, @suspect-link
-rule phrase.id.call 0.14 en wording
-  all id, @callback
-rule phrase.immediately.link 0.23 en wording
-  all immediately, @suspect-link
-rule phrase.immediately.call 0.12 en wording
-  all immediately, @callback
-rule phrase.important.link 0.25 en wording
-  all important, @suspect-link
-rule phrase.incomplete.link 0.09 en wording
-  all incomplete, @suspect-link
-rule phrase.information.link 0.21 en wording
-  all information, @suspect-link
+  all frm, @lured-link
+rule phrase.go.link 0.25 en wording
+  all go, @lured-link
+rule phrase.go-to.link 0.25 en wording
+  all go to, @lured-link
+rule phrase.guaranteed.call 0.18 en wording
+  all guaranteed, @lured-call
+rule phrase.hello.link 0.08 en wording
+  all hello, @lured-link
+rule phrase.hours.link 0.06 en wording
+  all hours, @lured-link
+rule phrase.hr.link 0.09 en wording
+  all hr, @lured-link
+rule phrase.id.call 0.11 en wording
+  all id, @lured-call
+rule phrase.immediately.link 0.25 en wording
+  all immediately, @lured-link
+rule phrase.information.link 0.25 en wording
+  all information, @lured-link
 rule phrase.iphone.call 0.04 en wording
-  all iphone, @callback
-rule phrase.issue.link 0.05 en wording
-  all issue, @suspect-link
-rule phrase.item.link 0.21 en wording
-  all item, @suspect-link
-rule phrase.july.link 0.08 en wording
-  all july, @suspect-link
-rule phrase.just.call 0.05 en wording
-  all just, @callback
-rule phrase.keep.link 0.07 en wording
-  all keep, @suspect-link
-rule phrase.kindly.link 0.12 en wording
-  all kindly, @suspect-link
-rule phrase.landline.call 0.25 en wording
-  all landline, @callback
-rule phrase.link.link 0.25 en wording
-  all link, @suspect-link
-rule phrase.lock.link 0.06 en wording
-  all lock, @suspect-link
-rule phrase.log.link 0.13 en wording
-  all log, @suspect-link
-rule phrase.log-in.link 0.13 en wording
-  all log in, @suspect-link
-rule phrase.lose.link 0.25 en wording
-  all lose, @suspect-link
-rule phrase.ltd.link 0.06 en wording
-  all ltd, @suspect-link
-rule phrase.message.link 0.14 en wording
-  all message, @suspect-link
-rule phrase.message.call 0.08 en wording
-  all message, @callback
-rule phrase.miss.link 0.23 en wording
-  all miss, @suspect-link
-rule phrase.missing.link 0.08 en wording
-  all missing, @suspect-link
-rule phrase.monthly.link 0.24 en wording
-  all monthly, @suspect-link
-rule phrase.must.link 0.11 en wording
-  all must, @suspect-link
-rule phrase.name.link 0.25 en wording
-  all name, @suspect-link
-rule phrase.netflix.link 0.04 en wording
-  all netflix, @suspect-link
-rule phrase.notification.link 0.16 en wording
-  all notification, @suspect-link
-rule phrase.now.link 0.15 en wording
-  all now, @suspect-link
-rule phrase.now.call 0.06 en wording
-  all now, @callback
-rule phrase.number.link 0.05 en wording
-  all number, @suspect-link
-rule phrase.offer.link 0.05 en wording
-  all offer, @suspect-link
-rule phrase.only.call 0.04 en wording
-  all only, @callback
-rule phrase.or-visit.link 0.21 en wording
-  all or visit, @suspect-link
-rule phrase.order.call 0.25 en wording
-  all order, @callback
-rule phrase.out.link 0.04 en wording
-  all out, @suspect-link
-rule phrase.outstanding.link 0.22 en wording
-  all outstanding, @suspect-link
-rule phrase.package.link 0.11 en wording
-  all package, @suspect-link
-rule phrase.paid.link 0.11 en wording
-  all paid, @suspect-link
-rule phrase.parcel.link 0.05 en wording
-  all parcel, @suspect-link
+  all iphone, @lured-call
+rule phrase.issue.link 0.19 en wording
+  all issue, @lured-link
+rule phrase.item.link 0.06 en wording
+  all item, @lured-link
+rule phrase.july.link 0.16 en wording
+  all july, @lured-link
+rule phrase.keep.link 0.04 en wording
+  all keep, @lured-link
+rule phrase.last.call 0.18 en wording
+  all last, @lured-call
+rule phrase.like.link 0.04 en wording
+  all like, @lured-link
+rule phrase.link.link 0.22 en wording
+  all link, @lured-link
+rule phrase.loan.link 0.06 en wording
+  all loan, @lured-link
+rule phrase.lock.link 0.22 en wording
+  all lock, @lured-link
+rule phrase.locked.call 0.16 en wording
+  all locked, @lured-call
+rule phrase.log.link 0.09 en wording
+  all log, @lured-link
+rule phrase.log-in.link 0.08 en wording
+  all log in, @lured-link
+rule phrase.may.link 0.05 en wording
+  all may, @lured-link
+rule phrase.message.link 0.25 en wording
+  all message, @lured-link
+rule phrase.message.call 0.25 en wording
+  all message, @lured-call
+rule phrase.min.link 0.23 en wording
+  all min, @lured-link
+rule phrase.miss.link 0.09 en wording
+  all miss, @lured-link
+rule phrase.msg.link 0.14 en wording
+  all msg, @lured-link
+rule phrase.name.call 0.08 en wording
+  all name, @lured-call
+rule phrase.need-to.link 0.04 en wording
+  all need to, @lured-link
+rule phrase.netflix.link 0.09 en wording
+  all netflix, @lured-link
+rule phrase.now.call 0.04 en wording
+  all now, @lured-call
+rule phrase.number.call 0.25 en wording
+  all number, @lured-call
+rule phrase.number-has.call 0.1 en wording
+  all number has, @lured-call
+rule phrase.only.call 0.14 en wording
+  all only, @lured-call
+rule phrase.order.call 0.13 en wording
+  all order, @lured-call
+rule phrase.our-records.link 0.07 en wording
+  all our records, @lured-link
+rule phrase.out.call 0.11 en wording
+  all out, @lured-call
+rule phrase.outstanding.link 0.14 en wording
+  all outstanding, @lured-link
+rule phrase.package.link 0.16 en wording
+  all package, @lured-link
+rule phrase.parcel.link 0.21 en wording
+  all parcel, @lured-link
 rule phrase.pass.link 0.25 en wording
-  all pass, @suspect-link
-rule phrase.payment-to.link 0.14 en wording
-  all payment to, @suspect-link
-rule phrase.pending.link 0.09 en wording
-  all pending, @suspect-link
-rule phrase.phone.link 0.25 en wording
-  all phone, @suspect-link
-rule phrase.please-click.link 0.05 en wording
-  all please click, @suspect-link
-rule phrase.please-visit.link 0.23 en wording
-  all please visit, @suspect-link
-rule phrase.pls.link 0.15 en wording
-  all pls, @suspect-link
-rule phrase.possible.link 0.1 en wording
-  all possible, @suspect-link
-rule phrase.prize.link 0.13 en wording
-  all prize, @suspect-link
-rule phrase.proceed.link 0.04 en wording
-  all proceed, @suspect-link
-rule phrase.process.link 0.25 en wording
-  all process, @suspect-link
-rule phrase.process-your.link 0.11 en wording
-  all process your, @suspect-link
-rule phrase.profile.link 0.25 en wording
-  all profile, @suspect-link
-rule phrase.protect.link 0.17 en wording
-  all protect, @suspect-link
-rule phrase.provider.link 0.07 en wording
-  all provider, @suspect-link
-rule phrase.quick.link 0.18 en wording
-  all quick, @suspect-link
-rule phrase.re.link 0.06 en wording
-  all re, @suspect-link
-rule phrase.read.link 0.06 en wording
-  all read, @suspect-link
-rule phrase.record.link 0.17 en wording
-  all record, @suspect-link
+  all pass, @lured-link
+rule phrase.paypal.call 0.06 en wording
+  all paypal, @lured-call
+rule phrase.pending.link 0.04 en wording
+  all pending, @lured-link
+rule phrase.please-visit.link 0.25 en wording
+  all please visit, @lured-link
+rule phrase.possible.link 0.05 en wording
+  all possible, @lured-link
+rule phrase.re.link 0.13 en wording
+  all re, @lured-link
+rule phrase.receive.link 0.25 en wording
+  all receive, @lured-link
+rule phrase.receive-your.link 0.07 en wording
+  all receive your, @lured-link
+rule phrase.received.link 0.25 en wording
+  all received, @lured-link
+rule phrase.records.link 0.08 en wording
+  all records, @lured-link
+rule phrase.records-show.link 0.07 en wording
+  all records show, @lured-link
+rule phrase.ref.link 0.1 en wording
+  all ref, @lured-link
+rule phrase.ref.call 0.12 en wording
+  all ref, @lured-call
 rule phrase.refund.link 0.25 en wording
-  all refund, @suspect-link
-rule phrase.reminder.link 0.12 en wording
-  all reminder, @suspect-link
-rule phrase.reply.link 0.17 en wording
-  all reply, @suspect-link
-rule phrase.required.link 0.11 en wording
-  all required, @suspect-link
-rule phrase.reschedule.link 0.05 en wording
-  all reschedule, @suspect-link
-rule phrase.resolve.link 0.04 en wording
-  all resolve, @suspect-link
-rule phrase.restriction.link 0.15 en wording
-  all restriction, @suspect-link
-rule phrase.review.link 0.17 en wording
-  all review, @suspect-link
-rule phrase.reward.link 0.25 en wording
-  all reward, @suspect-link
-rule phrase.risk.link 0.13 en wording
-  all risk, @suspect-link
-rule phrase.safe.link 0.03 en wording
-  all safe, @suspect-link
-rule phrase.security.link 0.15 en wording
-  all security, @suspect-link
-rule phrase.security.call 0.07 en wording
-  all security, @callback
-rule phrase.see.link 0.12 en wording
-  all see, @suspect-link
-rule phrase.selected.call 0.23 en wording
-  all selected, @callback
-rule phrase.send.link 0.25 en wording
-  all send, @suspect-link
-rule phrase.send.call 0.25 en wording
-  all send, @callback
-rule phrase.september.link 0.21 en wording
-  all september, @suspect-link
-rule phrase.set.link 0.25 en wording
-  all set, @suspect-link
-rule phrase.show.link 0.25 en wording
-  all show, @suspect-link
-rule phrase.sign-in.link 0.16 en wording
-  all sign in, @suspect-link
-rule phrase.some.link 0.11 en wording
-  all some, @suspect-link
-rule phrase.someone.link 0.14 en wording
-  all someone, @suspect-link
-rule phrase.sorry.link 0.05 en wording
-  all sorry, @suspect-link
-rule phrase.speak.call 0.19 en wording
-  all speak, @callback
-rule phrase.step.link 0.08 en wording
-  all step, @suspect-link
-rule phrase.still.link 0.17 en wording
-  all still, @suspect-link
-rule phrase.survey.link 0.13 en wording
-  all survey, @suspect-link
-rule phrase.suspended.link 0.07 en wording
-  all suspended, @suspect-link
-rule phrase.suspended.call 0.17 en wording
-  all suspended, @callback
-rule phrase.system.link 0.06 en wording
-  all system, @suspect-link
-rule phrase.tap.link 0.05 en wording
-  all tap, @suspect-link
-rule phrase.tax.link 0.18 en wording
-  all tax, @suspect-link
-rule phrase.text.call 0.25 en wording
-  all text, @callback
-rule phrase.thanks-for.link 0.25 en wording
-  all thanks for, @suspect-link
-rule phrase.the-address.link 0.07 en wording
-  all the address, @suspect-link
-rule phrase.them.link 0.25 en wording
-  all them, @suspect-link
-rule phrase.there.link 0.23 en wording
-  all there, @suspect-link
-rule phrase.this-message.link 0.23 en wording
-  all this message, @suspect-link
-rule phrase.this-transaction.link 0.06 en wording
-  all this transaction, @suspect-link
-rule phrase.to-cancel.link 0.14 en wording
-  all to cancel, @suspect-link
-rule phrase.to-claim.call 0.15 en wording
-  all to claim, @callback
-rule phrase.to-continue.link 0.1 en wording
-  all to continue, @suspect-link
-rule phrase.to-keep.link 0.03 en wording
-  all to keep, @suspect-link
-rule phrase.to-opt.link 0.12 en wording
-  all to opt, @suspect-link
-rule phrase.to-receive.link 0.21 en wording
-  all to receive, @suspect-link
-rule phrase.to-receive.call 0.09 en wording
-  all to receive, @callback
-rule phrase.to-review.link 0.21 en wording
-  all to review, @suspect-link
-rule phrase.to-update.link 0.05 en wording
-  all to update, @suspect-link
-rule phrase.today.link 0.25 en wording
-  all today, @suspect-link
-rule phrase.toll.link 0.06 en wording
-  all toll, @suspect-link
-rule phrase.tomorrow.link 0.25 en wording
-  all tomorrow, @suspect-link
-rule phrase.transaction.link 0.05 en wording
-  all transaction, @suspect-link
-rule phrase.transfer.link 0.19 en wording
-  all transfer, @suspect-link
-rule phrase.try.link 0.23 en wording
-  all try, @suspect-link
-rule phrase.txt.call 0.2 en wording
-  all txt, @callback
-rule phrase.u.link 0.25 en wording
-  all u, @suspect-link
-rule phrase.u.call 0.14 en wording
-  all u, @callback
-rule phrase.unable.link 0.1 en wording
-  all unable, @suspect-link
-rule phrase.unable-to.link 0.1 en wording
-  all unable to, @suspect-link
-rule phrase.update-your.link 0.09 en wording
-  all update your, @suspect-link
-rule phrase.updated.link 0.25 en wording
-  all updated, @suspect-link
-rule phrase.ur.call 0.25 en wording
-  all ur, @callback
-rule phrase.urgent.call 0.25 en wording
-  all urgent, @callback
-rule phrase.usd.link 0.18 en wording
-  all usd, @suspect-link
-rule phrase.use.link 0.16 en wording
-  all use, @suspect-link
-rule phrase.use-your.link 0.25 en wording
-  all use your, @suspect-link
-rule phrase.ve.link 0.05 en wording
-  all ve, @suspect-link
-rule phrase.vehicle.link 0.15 en wording
-  all vehicle, @suspect-link
-rule phrase.verification.link 0.14 en wording
-  all verification, @suspect-link
-rule phrase.view.link 0.2 en wording
-  all view, @suspect-link
-rule phrase.visa.link 0.14 en wording
-  all visa, @suspect-link
-rule phrase.waiting.link 0.05 en wording
-  all waiting, @suspect-link
-rule phrase.wallet.link 0.17 en wording
-  all wallet, @suspect-link
-rule phrase.want.link 0.23 en wording
-  all want, @suspect-link
-rule phrase.want-to.link 0.23 en wording
-  all want to, @suspect-link
-rule phrase.we-could.link 0.25 en wording
-  all we could, @suspect-link
-rule phrase.we-need.link 0.11 en wording
-  all we need, @suspect-link
-rule phrase.we-ve.link 0.04 en wording
-  all we ve, @suspect-link
-rule phrase.week.link 0.25 en wording
-  all week, @suspect-link
-rule phrase.week.call 0.03 en wording
-  all week, @callback
-rule phrase.weekly.link 0.15 en wording
-  all weekly, @suspect-link
-rule phrase.what.link 0.09 en wording
-  all what, @suspect-link
-rule phrase.withdrawal.link 0.1 en wording
-  all withdrawal, @suspect-link
+  all refund, @lured-link
+rule phrase.refund.call 0.12 en wording
+  all refund, @lured-call
+rule phrase.release.call 0.14 en wording
+  all release, @lured-call
+rule phrase.reminder.link 0.24 en wording
+  all reminder, @lured-link
+rule phrase.remove.call 0.15 en wording
+  all remove, @lured-call
+rule phrase.reply.link 0.25 en wording
+  all reply, @lured-link
+rule phrase.resolve.link 0.17 en wording
+  all resolve, @lured-link
+rule phrase.restriction.link 0.08 en wording
+  all restriction, @lured-link
+rule phrase.reward.link 0.15 en wording
+  all reward, @lured-link
+rule phrase.rs.link 0.25 en wording
+  all rs, @lured-link
+rule phrase.safe.link 0.07 en wording
+  all safe, @lured-link
+rule phrase.security.link 0.11 en wording
+  all security, @lured-link
+rule phrase.security.call 0.25 en wording
+  all security, @lured-call
+rule phrase.selected.call 0.17 en wording
+  all selected, @lured-call
+rule phrase.send.link 0.19 en wording
+  all send, @lured-link
+rule phrase.service.link 0.19 en wording
+  all service, @lured-link
+rule phrase.services.link 0.1 en wording
+  all services, @lured-link
+rule phrase.set.link 0.08 en wording
+  all set, @lured-link
+rule phrase.show.link 0.1 en wording
+  all show, @lured-link
+rule phrase.sms.link 0.07 en wording
+  all sms, @lured-link
+rule phrase.step.link 0.05 en wording
+  all step, @lured-link
+rule phrase.still.link 0.25 en wording
+  all still, @lured-link
+rule phrase.support.call 0.24 en wording
+  all support, @lured-call
+rule phrase.suspended.link 0.05 en wording
+  all suspended, @lured-link
+rule phrase.suspended.call 0.25 en wording
+  all suspended, @lured-call
+rule phrase.system.link 0.07 en wording
+  all system, @lured-link
+rule phrase.thank.link 0.16 en wording
+  all thank, @lured-link
+rule phrase.thank-you.link 0.16 en wording
+  all thank you, @lured-link
+rule phrase.thanks.link 0.19 en wording
+  all thanks, @lured-link
+rule phrase.thanks.call 0.11 en wording
+  all thanks, @lured-call
+rule phrase.the-address.link 0.06 en wording
+  all the address, @lured-link
+rule phrase.there.link 0.25 en wording
+  all there, @lured-link
+rule phrase.to-claim.call 0.24 en wording
+  all to claim, @lured-call
+rule phrase.to-confirm.link 0.03 en wording
+  all to confirm, @lured-link
+rule phrase.to-update.link 0.16 en wording
+  all to update, @lured-link
+rule phrase.today.link 0.03 en wording
+  all today, @lured-link
+rule phrase.today-call.call 0.09 en wording
+  all today call, @lured-call
+rule phrase.total.call 0.13 en wording
+  all total, @lured-call
+rule phrase.transaction.link 0.12 en wording
+  all transaction, @lured-link
+rule phrase.transfer.link 0.11 en wording
+  all transfer, @lured-link
+rule phrase.unable.link 0.14 en wording
+  all unable, @lured-link
+rule phrase.unable-to.link 0.14 en wording
+  all unable to, @lured-link
+rule phrase.unlock.link 0.05 en wording
+  all unlock, @lured-link
+rule phrase.ur.call 0.21 en wording
+  all ur, @lured-call
+rule phrase.via.link 0.25 en wording
+  all via, @lured-link
+rule phrase.view.link 0.06 en wording
+  all view, @lured-link
+rule phrase.wallet.link 0.08 en wording
+  all wallet, @lured-link
+rule phrase.weekly.link 0.13 en wording
+  all weekly, @lured-link
+rule phrase.were.link 0.22 en wording
+  all were, @lured-link
+rule phrase.you-please.link 0.25 en wording
+  all you please, @lured-link
 rule phrase.you-visit.link 0.04 en wording
-  all you visit, @suspect-link
-rule phrase.your-account.link 0.14 en wording
-  all your account, @suspect-link
-rule phrase.your-account.call 0.08 en wording
-  all your account, @callback
-rule phrase.your-bill.link 0.25 en wording
-  all your bill, @suspect-link
-rule phrase.your-delivery.link 0.09 en wording
-  all your delivery, @suspect-link
-rule phrase.your-details.link 0.04 en wording
-  all your details, @suspect-link
-rule phrase.your-information.link 0.08 en wording
-  all your information, @suspect-link
-rule phrase.your-mobile.link 0.06 en wording
-  all your mobile, @suspect-link
-rule phrase.your-name.link 0.08 en wording
-  all your name, @suspect-link
-rule phrase.your-number.link 0.08 en wording
-  all your number, @suspect-link
-rule phrase.your-phone.link 0.25 en wording
-  all your phone, @suspect-link
-rule phrase.your-vehicle.link 0.15 en wording
-  all your vehicle, @suspect-link
+  all you visit, @lured-link
+rule phrase.your-access.link 0.06 en wording
+  all your access, @lured-link
+rule phrase.your-account.link 0.25 en wording
+  all your account, @lured-link
+rule phrase.your-bank.call 0.25 en wording
+  all your bank, @lured-call
+rule phrase.your-details.link 0.03 en wording
+  all your details, @lured-link
+rule phrase.your-information.link 0.07 en wording
+  all your information, @lured-link
+rule phrase.your-name.call 0.08 en wording
+  all your name, @lured-call
+rule phrase.your-parcel.link 0.13 en wording
+  all your parcel, @lured-link

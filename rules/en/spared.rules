@@ -11,6 +11,7 @@ list care
   driver | outside | buzzer | doorbell | gate | your (door | house | home | flat | apartment | garage | car | yard | garden | ride | taxi)
   (call | ring | phone) me | leak* | flood* | burst | fire | smoke | alarm | gas (smell | odor) | carbon monoxide | boil | outage | power cut
   evacuat* | shelter | tornado | hurricane | wildfire | storm | 911 | 999 | recall* | missing (person | child | adult) | funeral | towed
+  donor* | blood drive | home (health | care) | hearing aid* | eye (test | exam) | ems | cpap | wheelchair | flu | vaccin*
 
 list threat-to-life
   (we | i) (have | got | ve got | took | are holding | have got) your (daughter | son | wife | husband | mother | father | mom | mum | dad | child | kid | kids | grandson | granddaughter | grandchild | sister | brother | family | girl | boy | nephew | niece)

@@ -5,10 +5,11 @@ list account
   suscripcion | membresia | fondos | servicios | dispositivo | linea | contrasena | app | tdc | plastico
 
 list locked
-  bloque* | suspend* | suspension | desactiv* | inhabilit* | deshabilit* | restring* | restriccion* | limitad* | congel* | comprometid*
-  retenid* | paralizad* | hackead* | clonad* | inactiv* | eliminad* | eliminacion | vulnerad* | de baja | en pausa | pausad* | cierre | inoperativ*
+  suspend* | suspension | desactiv* | inhabilit* | deshabilit* | restring* | restriccion* | limitad* | congel* | comprometid*
+  retenid* | paralizad* | hackead* | clonad* | inactiv* | eliminad* | eliminacion | vulnerad* | de baja | en pausa | pausad* | cierre | inoperativ* | piratead* | en espera | bloqu*
 
 list account-locked
+  (ahorros | dinero | fondos) ..3 en (riesgo | peligro)
   @locked ..4 (cuenta | cuentas | cta | tarjeta | tarjetas | acceso | usuario | banca | perfil | clave)
   @locked ..1 (temporal* | preventiv* | permanente* | definitiv*) | (temporalmente | preventivamente) @locked
   (cuenta | tarjeta | clave | firma | acceso | usuario) ..5 (cancelad* | cerrad* | caduc* | expirad* | en riesgo | en revision | anulad*)
@@ -28,16 +29,19 @@ list new-device
   (nuevo | otro) (dispositivo | beneficiario | destinatario | equipo | inicio | acceso | terminal) | dispositivo ..5 (nuevo | conect* | vincul* | registr* | agreg* | asociad*)
   (inicio | iniciado | iniciaron) ..1 sesion ..2 (desde | en) | (accedido | acceso | conectado) ..4 desde
   (cambio | cambiado | cambiar | restablec*) ..2 (contrasena | clave | correo | telefono) | (duplicado | portabilidad | cambio) de ..1 (sim | linea | numero)
+  (vinculad* | agregad* | anadid*) ..3 (nueva | nuevo | otro)
 
 list not-you
   (no | sino) ..1 (fue | fuiste | ha sido | has sido | es | eres | era) (usted | ud | tu | vos) | si no (fuiste | has sido | ha sido)
   (no | sino) ..2 (reconoc* | autoriz* | realiz* | solicit* | hizo | hiciste | pidio | pediste | efectu* | compro | ordeno) | desconoce*
   si (fue | es) un error | (fue | fuiste | ha sido | has sido) (usted | tu | vos)
+  de no ser (asi | usted) | no (ha | has) sido (usted | tu) | desconocer*
 
 list cancel-charge
   para ..1 (cancel* | anul* | deten* | revert* | rechaz* | disput* | frenar* | extornar | reversar)
   cancelal* | cancelel* | anulal* | anulel* | cancelarl* | anularl* | (cancele | anule | cancela | anula) (aqui | en | ya | ahora | la | el)
   (cancel* | reembolso* | anul*) ..3 (llam* | ingres* | marque | comuniqu*)
+  anulaciones | cancelaciones | para (desistir | desconocer* | darse de baja del) | anule | (recuperar | recupere) el importe
 
 list charged
   (pago | compra | cargo | cobro | transferencia | retiro | retirada | operacion | transaccion | bizum | giro | pedido | debito) ..7 @money
@@ -68,6 +72,7 @@ list device-infected
   virus | malware | troyano* | infectad* | hacker* | espia
   (computador* | ordenador | equipo | dispositivo | telefono | celular | movil | iphone | router) ..5 (hackead* | comprometid* | en riesgo | vulnerad*)
   (icloud | almacenamiento | fotos) ..6 (lleno | eliminad* | borrad* | eliminaran | borraran) | iphone ..5 (localizad* | encontrad* | ubicad*)
+  (licencia | antivirus) ..3 (caducad* | expirad* | vencid*) ..6 (equipo | computador* | ordenador)
 
 list bank-word
-  banco | banca | bancari* | caja | tarjeta de (credito | debito)
+  banco | banca | bancari* | caja (rural | de ahorros) | tarjeta de (credito | debito)

@@ -3,6 +3,7 @@
 list call-word
   llam* | marque | marca | marcar | comuniqu* | comunica* | contact* | telefono | tel | tlf | tfno | telf | cel | linea
   hable | habla | hablar | escrib* | atencion | soporte | informes | asesor | wsp | wasap | numero
+  pongase en contacto | cancelaciones | anulaciones | aclaraciones | lic
 
 list reference-word
   pedido | orden | guia | envio | referencia | folio | factura | cuenta | cta | expediente | caso | poliza | codigo | clave
@@ -19,6 +20,7 @@ list hurry
   (llam* | marque | pague | paga | reclam* | verifi* | confirm* | actue | actua | activ* | acced* | ingres*) ..3 (ya | ahora | hoy)
   (en | dentro de | antes de | plazo de | proximas | tiene | tienes) ..2 (<digits> (horas | h | hrs | minutos) | 24h | 48h | 24hs | 24hrs)
   (vence* | expira* | caduca* | termina | cierra) ..1 (hoy | pronto | manana) | hoy mismo | ultima oportunidad | ultimo (dia | intento) | accion requerida
+  a medianoche | rapido | me corre prisa
 
 list alarm-heading
   <start> ..3 (alerta | aviso | atencion | importante | notificacion* | advertencia | comunicado)
@@ -38,23 +40,28 @@ list helpdesk
 
 list asks-answer
   respond* | contest* | escrib* | mandame | mandeme | enviame | envieme | envie | envia | mande | manda | digame | dime | avisame | hablame | pasame | me lo (dice | dices | pasa | pasas | manda | mandas | reenvias) | interesad*
+  (le | te) (mando | envio | enseno | cuento) | me lo | reenvi* | confirme | diganos
 
 list reopen-trick
   (respond* | envie | envia | conteste | escriba) ..2 (y | 1 | si | s) ..12 (reabr* | (vuelva | vuelve | volver) a abrir* | salga | abra ..3 nuevo)
   (vuelva | vuelve | volver) a abrir* ..4 (mensaje | sms | enlace) | (copie | copia | pegue | pega) ..5 (safari | navegador) | (activar | habilitar) el enlace
 
 list asks-secret
-  !(nunca | no | jamas | ni) ..5 (respond* | envi* | mand* | proporcion* | facilit* | indique | indica | dicte | lea | diga | dime | dame | confirm* | necesit* | pas* | reenvi* | tenga) ..6 @secret
+  !(nunca | no | jamas | ni) ..5 (respond* | envie* | envia | enviame | mande* | manda* | proporcion* | facilit* | indique | indica | dicte | lea | diga | dime | dame | confirm* | necesit* | pasa* | reenvi* | tenga | digite | con | comparta | comparti | escrib*) ..6 @secret
   (codigo | clave) ..10 (me lo (dice | dices | pasa | pasas | manda | mandas | reenvias) | pasamelo | reenviamelo | dimelo)
+  (codigo | clave) ..10 me lo ..1 (pas* | mand* | envi* | dec* | dic*)
 
 list secret
   nip | cvv | contrasena | (su | tu | la | sus | tus) (clave | claves | pin | token) | (su | tu | de) seguro social | frase (semilla | de recuperacion)
   numero de ..1 (tarjeta | ruta | medicare | beneficiario) | datos (bancarios | de ..1 tarjeta) | (<digits> | seis) digitos | codigo ..3 (recib* | lleg* | enviamos | verificacion)
   foto de ..2 (id | dni | ine | tarjeta | licencia | pasaporte | cedula | identificacion)
+  iban | coordenadas | (<digits> | seis) (cifras | numeros) | numeros de atras | (su | tu) social
 
 list odd-payment
   (pag* | compr* | necesit* | acept* | con | en | por) ..3 (tarjeta* ..1 (regalo | prepag* | apple | itunes | google | steam) | bitcoin* | usdt | cripto* | moneypak | moneygram | western union)
   pag* ..2 (por | con | via) (zelle | cash app | ath movil) | cuenta (segura | de seguridad | puente | de resguardo)
+  cuenta (protegida | de respaldo) | anydesk | teamviewer | compart* pantalla | (mover* | traslad* | transfer*) (sus | tus) (ahorros | fondos) | mensajero ..3 recoger*
 
 list secrecy
   no ..2 (diga | digas | cuente | cuentes | comente | comentes | avise) ..3 (nadie | familia* | mama | papa | padres) | entre nosotros | confidencial | discrecion
+  discreto | no (vaya | llame) (al | a su) (banco | oficina | sucursal)

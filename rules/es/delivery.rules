@@ -2,12 +2,14 @@
 
 list parcel
   paquete | paquetes | envio | envios | entrega | pedido | encomienda | paqueteria | mercancia | articulo | articulos | guia | bulto
+  caja | maleta | maletas | repartidor
 
 list parcel-stuck
   @parcel ..7 (retenid* | detenid* | detuvo | suspendid* | bloquead* | devuelt* | devolver* | paralizad* | fallid* | incautad* | en espera | en aduana*)
   @parcel ..5 (pendiente* | esperando | espera)
   no ..4 (entregar* | entregad* | entrego | repartir) | (imposible | intentamos | intentado | intento de | fallo) ..2 entreg*
   (devuelt* | devolucion | devolver*) al (remitente | origen) | (problema* | incidencia | error) ..4 @parcel | (estaba | estabas) ausente | no habia nadie
+  no (te | le | lo) ..2 (localizado | encontrado | encontramos) ..3 (domicilio | casa) | @parcel ..8 (problema | incidencia | centro de (distribucion | importacion | clasificacion) | almacen | terminal) | (dinero | efectivo) (no declarado | sin declarar)
 
 list bad-address
   (direccion | domicilio | codigo postal | etiqueta) ..5 (incomplet* | incorrect* | invalid* | erron* | equivocad* | ilegible | no (es | coincide | valida) | insuficiente | danad*)
@@ -20,6 +22,8 @@ list parcel-fee
 
 list rebook
   (reprogram* | program* | reagend* | liber* | concertar | recibir* | recuper*) ..3 @parcel | nueva (entrega | fecha de entrega) | reenvio | (vuelva | volver) a (entregar* | enviar*)
+  (descarg* | instal*) ..2 (aplicacion | app) ..4 (seguir* | rastre*)
 
 list parcel-notice
   (su | tu | sus | tus | un | el | 1 | <digits>) (paquete | paquetes | envio | encomienda)
+  (su | tu) pedido ..3 (camino | entregar* | lleg* | enviado)

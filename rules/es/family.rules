@@ -1,13 +1,17 @@
 # "Mamá, este es mi nuevo número", and other pleas from someone who claims to be close.
 
+list kin
+  mama | mami | ma | mamita | papa | papi | pa | abuel* | abue | abu | yaya | tia | tio | primo | prima | madrina | padrino | comadre | compadre
+
 list relative
-  <start> ..3 (mama | mami | ma | madre | mamita | papa | papi | pa | padre | abuel* | abue | abu | yaya | tia | tio | primo | prima | madrina | padrino | comadre | compadre)
-  soy (tu | su) ..1 (hijo | hija | nieto | nieta | sobrin* | prim*) | adivina quien
+  <start> ..2 @kin | (hola | buenas | oye | dias | tardes) @kin | @kin (soy | este | se | he | mi | me | perdi | cambie)
+  soy (tu | su) ..1 (hijo | hija | nieto | nieta | sobrin* | prim*) | adivin* quien
 
 list phone-lost
   (telefono | movil | celular | cel | celu | pantalla) ..5 (roto | rota | rompio | perdi* | robaron | robado | mojo | agua | dano | danado | estrope* | descompuso | averiad* | murio | no (funciona | sirve | prende | enciende) | reparacion)
   (rompio | roto | perdi | perdido | robaron | robado | cayo | caido | mojo | dano | estrope* | descompuso) ..2 (telefono | movil | celular | cel | celu)
   (telefono | movil | celular | el) de (un | una) (amig* | companer*) | (telefono | movil | celular | numero) prestado
+  el otro ..4 (agua | rompio | perdi | robaron)
 
 list new-number
   (nuevo | otro) (numero | num | telefono | movil | celular | cel) | (numero | telefono | movil | celular) (nuevo | temporal | provisional) | (cambie | cambiado) ..2 (numero | telefono | celular | movil)
@@ -17,9 +21,11 @@ list asks-money
   (pagar | abonar | hacer) ..2 (factura* | recibo* | renta | alquiler | pago | transferencia | multa | deuda | algo) | (necesito | ocupo | urge | falta* | requiere) ..4 (dinero | plata | lana | @money | pago | transferencia | deposito)
   (prest* | mand* | envi* | transf* | deposit* | pas* | gir* | haces | hacer* | hazme) ..3 (dinero | plata | lana | @money | <digits> | bizum | zelle | transferencia)
   (te | se) (lo | los | la) (devuelvo | regreso | pago | repongo) | no puedo ..4 (banco | banca | cuenta) | fianza
+  (tengo | hay) que pagar | (ayud* | ayuda) ..2 un pago | app del banco | (piden | falta pagar) ..1 (<digits> | <amount>) | dolares ..8 circulacion | circulacion ..2 dolares
 
 list asks-favour
   (necesito | ocupo | hacer* | haces | pedir*) ..2 (favor | ayuda) | me (ayudas | ayuda | puedes ayudar) | es (urgente | importante) | me urge
+  favorcito
 
 list text-me
   escribeme | escribame | hablame | contestame | contactame | (mandame | enviame | manda | envia) ..2 (mensaje | whatsapp | wasap | whats) | (puedes | podes) (escribir* | hablar*)
@@ -27,3 +33,4 @@ list text-me
 list in-trouble
   (estoy | tuve | tengo | me) ..3 (lio | apuro* | problema* | accidente | detenid* | detuvieron | arrestaron | preso | varad* | choque | asaltaron | carcel | aduana)
   no puedo (hablar | llamar* | contestar) | no me llame* | microfono
+  ya cruce | me paro la policia | para soltarme

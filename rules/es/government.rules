@@ -4,18 +4,21 @@ list benefit-offer
   (reembolso | devolucion | reintegro | saldo a favor) ..4 (impuesto* | fiscal | renta | irpf | tributari* | hacienda | irs | sat) | (impuesto* | hacienda | tributaria | irs | sat) ..6 (reembols* | devolucion | devolver* | saldo a favor)
   estimulo | subsidio* | subvencion* | (bono | ayuda | apoyo | cheque | beneficio) ..3 (gobierno | federal | estatal | social | economic* | bienestar | familiar | solidari* | covid | alimentari* | @money)
   tarjeta (flex | de (comida | alimentos))
+  amnistia | residencia ..6 sin (entrevista | salir | ir) | mayores de <digits> ..8 @money | programa ..4 (gobierno | alivio)
 
 list eligible
-  elegible | califica* | (tiene | tienes) derecho | (le | te) corresponde* | beneficiari* | a su favor | a tu favor | cobr* de mas
+  elegible | (califica | calificas | califico) (para | a) | calificad* | (tiene | tienes) derecho | (le | te) corresponde* | beneficiari* | a su favor | a tu favor | cobr* de mas
 
 list arrest-threat
   arrest* | detencion | deport* | carcel | prision | aprehension | captura | desacato | expulsion
   lavado de dinero | blanqueo | (cargos | investigacion | caso | denuncia | demanda | proceso) ..3 (penal* | criminal* | federal* | en su contra | su nombre) | (fraude | evasion) fiscal
   (falto | no se presento) ..4 (jurado | corte | audiencia) | (droga* | narcotic* | ilegal*) ..5 (nombre | paquete) | (figura | aparec* | vinculad*) ..4 (investigacion | caso | delito)
+  denuncia ..2 contra usted | reporte a (migracion | inmigracion) | bajo investigacion
 
 list papers-at-risk
   (seguro social | medicare | medicaid | beneficios | pension | visa | residencia | green card | permiso de trabajo | asilo | tps | daca | ebt | cobertura | prestacion | rfc | migratori*) ..7 (suspend* | suspension | cancel* | revoc* | comprometid* | congelad* | bloquead* | denegad* | retenid* | en riesgo)
   (nueva | renov* | renuev* | actuali* | reemplaz*) ..2 tarjeta ..1 (sanitaria | medicare | seguro social | sip) | tarjeta sanitaria ..5 (actuali* | caduc* | renov*)
+  medicare ..4 tarjeta ..2 vence
 
 list health-bait
   (pasaporte | certificado | pase) ..1 (covid | vacunacion) | (rodillera* | faja* | aparato* | andador | medidor) ..5 (gratis | sin costo)

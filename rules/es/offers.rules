@@ -3,6 +3,7 @@
 list won
   ganador* | ganaste | ganado | gano | agraciad* | premiad* | afortunad* | (sido | fue | fuiste | resulto | resultaste | saliste) (seleccionad* | elegid* | escogid* | sortead*)
   loteria | (primer | segundo | tercer) (lugar | premio | puesto)
+  (te | le) ha tocado | (le | te) (premia | premian | premiamos) | favorecid* | resultados del sorteo | (nombre | numero) ..5 sorteo
 
 list congratulations
   felicidades | felicitaciones | enhorabuena | felicita* | buenas noticias
@@ -12,6 +13,7 @@ list gift
 
 list claim
   reclam* | canje* | redim* | cobrarl* | cobrel* | cobral* | (recoja | recoge | cobre | cobra | reciba | recibir | cobrar | obtenga | solicite) (su | tu | el) | recibirl* | confirmal* | confirmel*
+  sin reclamar | no (has | ha) recogido
 
 list points-expiring
   (puntos | millas) ..9 (venc* | expir* | caduc* | perder*) | (venc* | expir* | caduc*) ..3 puntos
@@ -24,35 +26,43 @@ list money-waiting
   (reembolso | devolucion | reintegro | compensacion | indemnizacion | deposito | fondos | giro | remesa | dinero | transferencia) ..7 (pendiente* | disponible* | aprobad* | esperando | sin reclamar | retenid* | listo)
   (reembolso | devolucion | reintegro | compensacion | reembolsar*) ..3 @money | saldo a favor | (le | te) (debemos | enviaron | envio | ha enviado) ..2 (@money | dinero | bizum)
   (recibido | recibiste | recibio | recepcion) ..3 (transferencia | bizum | @money | pago)
+  (tiene | tienes) un credito de @money | (localizado | encontrado | recuperado) @money | (por error | sin querer) ..12 (devolv* | regres*)
 
 list loan-offer
   (prestamo* | credito) ..6 (aprobad* | preaprobad* | autorizad* | listo | concedid*) | (aprobad* | preaprobad* | autoriza) ..4 (@money | prestamo*)
   sin ..1 (aval | buro | papeles | nomina | credito | asnef) | (perdon | condonacion | alivio | eliminacion | cancelacion) de ..1 (prestamo* | deuda*) | ofrezco prestamo*
+  (borra* | elimina* | cancela* | perdona*) ..6 deudas | aun con asnef
 
 list advance-fee
   (cuota | tarifa | gastos | deposito | fianza | comision | pago | seguro) ..1 (apertura | gestion | tramite | liberacion | activacion | garantia | procesamiento | unica | inscripcion | notari*)
   solo (pague | paga | cubra | falta) | para liberar*
+  por adelantado | anticipo | adelantar | tiempo compartido | (cubra | cubre) ..2 (tramite | impuesto* | envio | manejo | gastos) | depositando | solo (faltan | hay que pagar)
 
 list job-offer
   (trabaj* | empleo* | puesto* | vacante* | emplead* | personal) ..4 (desde (casa | su casa | tu casa | el (movil | celular)) | remoto | (tiempo | jornada) parcial | medio tiempo | media jornada | en linea | online)
   reclut* | contratando | (cliente | comprador) (misterioso | secreto) | probador* | (su | tu) (curriculum | cv | perfil) ..5 (seleccionad* | recomendad* | aprobad*)
   (dar | dando) ..1 (like | likes | me gusta) | (calific* | valor* | resen* | viendo | ver) ..1 (videos | productos | hoteles)
+  contratad* ..5 desde casa | (empacar | reenviar paquetes) | por cada (video | like | me gusta | resena | tarea) | sin entrevista | primera tarea
 
 list easy-pay
   (@money | <digits>) ..2 (diario* | semanal* | (al | por | la | cada) (dia | semana | tarea))
   (salario | sueldo | pago | ingreso* | ganancia*) ..2 (diari* | por dia) | (gana | gane | ganar | ganando) ..3 @money | sin experiencia | sin horario
+  (pagamos | pago) ..3 por cada | cobro al instante
 
 list investment
   (ganancia* | rentabilidad | rendimiento* | retorno* | beneficios | ingresos) ..3 (garantizad* | asegurad* | diari* | semanal* | mensual* | pasivos) | (dupli* | tripli* | multipli*) ..1 (dinero | inversion | ahorros | capital)
   (grupo | senales | plataforma | club | mentor | experto | bot) ..3 (cripto* | bitcoin* | forex | trading | inversion* | bolsa | acciones) | (invierta | invierte | invirtiendo | invertir) ..4 (@money | cripto* | bitcoin*)
   sin riesgo | recuper* ..4 (perdid* | estafad* | robad* | inversion) | (sus | tus) (bitcoin* | criptomonedas)
+  grupo vip | (accion | acciones) que subir* | cuenta de (trading | inversion) | (gano | ganamos) <digits> (semanal | mensual | diario) | (invers* | invier*) ..10 (asegurad* | garantizad*)
 
 list inheritance
-  herencia | hereder* | difunt* | mismo apellido | (donar* | donacion | repartir) ..6 millones | millones de (dolares | euros)
+  (una | su | tu) herencia | hereder* | difunt* | mismo apellido | (donar* | donacion | repartir) ..6 millones | millones de (dolares | euros)
+  (dejarle | donarle) ..1 @money | enferma terminal
 
 list message-waiting
   (nuevo | 1 | un) ..1 (mensaje | correo | buzon) de voz | (nueva | una | 1) (notificacion | comunicacion | citacion) ..2 (pendiente | disponible | electronica | importante | judicial)
   eres tu ..3 (video | foto)
+  (mensaje | nota) de voz ..4 (escuch* | nuevo | pendiente)
 
 list chat-app
   wasap | whats | wsp | guasap | whatsap | watsap

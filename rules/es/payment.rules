@@ -2,14 +2,17 @@
 
 list owed
   impag* | vencid* | adeud* | deuda | deudas | atrasad* | mora | sin pagar | no pagad* | pendiente* de pago | (pago | saldo | factura | importe) pendiente | falta de pago
+  debe @money | no pagada
 
 list toll-owed
   (@owed | pag* | liquid* | evasion | saldo) ..5 (peaje* | telepeaje | autopista | caseta*)
   (peaje* | telepeaje) ..5 (@owed | pendiente* | saldo | factura | aviso | infraccion | cargo)
+  carril (expreso | express)
 
 list fine-owed
   (multa* | sancion* | infraccion* | comparendo* | boleta | citacion) ..5 (trafico | transito | estacionamiento | aparcamiento | velocidad | pendiente* | @owed | vehiculo)
   (pag* | abon* | liquid* | tiene | tienes | dispone) ..4 (multa* | sancion* | infraccion* | comparendo*) | fotomulta*
+  (factura | ticket | deuda) de (estacionamiento | aparcamiento | parqueo) | zona azul | luz roja | foto deteccion | (multa | sancion) de @money | notifica* ..2 infraccion
 
 list penalty-threat
   (accion | acciones | proceso | medidas | via | cobro) (legal* | judicial* | ejecutiv* | coactiv* | juridic*) | embarg* | demanda | apremio | confisca* | decomis*
@@ -20,6 +23,7 @@ list penalty-threat
 list cut-off
   (luz | electric* | gas | agua | energia | suministro | servicio | contador | medidor) ..7 (corte | cortad* | cortar* | desconect* | desconexion* | suspend* | precint*)
   (corte | desconexion* | cortar* | precint*) ..3 (luz | gas | agua | energia | suministro | servicio | contador) | orden de (corte | desconexion)
+  (cancelar* | suspender*) el suministro
 
 list within-the-hour
   (en | dentro de) ..2 (30 | 45 | 60 | 20 | 15 | 40 | 90) (min | minutos) | (en | dentro de) ..1 (1 | 2 | una | dos) (hora | horas)
@@ -39,6 +43,7 @@ list auto-renewed
   (suscripcion | plan | membresia | proteccion | licencia | antivirus | seguro) ..7 (renov* | renuev* | cobrad* | cobrara | activad*)
   renovacion ..4 (automatica | @money | procesada | exitosa) | (renovamos | renovo | renovado) ..3 (suscripcion | plan | membresia)
   gracias por ..1 (compra | pedido | orden | pago | renov*) | (pedido | orden | compra) ..4 (confirmad* | realizad*) | (factura | recibo) ..8 @money
+  renov* automaticamente | (suscripcion | membresia) ..7 @money
 
 list dear-item
   televisor | portatil | tarjeta* de regalo | cripto* | bitcoins | consola

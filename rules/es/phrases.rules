@@ -1,124 +1,116 @@
 # Written by `npm run fit`, which replaces this file.
 
-rule phrase.ahora.link 0.04 es wording
-  all ahora, @suspect-link
-rule phrase.aqui.link 0.24 es wording
-  all aqui, @suspect-link
-rule phrase.aviso.link 0.15 es wording
-  all aviso, @suspect-link
-rule phrase.banca.link 0.25 es wording
-  all banca, @suspect-link
-rule phrase.banco.link 0.18 es wording
-  all banco, @suspect-link
-rule phrase.banco-de.link 0.16 es wording
-  all banco de, @suspect-link
-rule phrase.clave.link 0.04 es wording
-  all clave, @suspect-link
-rule phrase.correos.link 0.05 es wording
-  all correos, @suspect-link
-rule phrase.credito.link 0.05 es wording
-  all credito, @suspect-link
+rule phrase.agente.call 0.25 es wording
+  all agente, @lured-call
+rule phrase.aqui.link 0.15 es wording
+  all aqui, @lured-link
+rule phrase.banco.call 0.22 es wording
+  all banco, @lured-call
+rule phrase.clave.link 0.1 es wording
+  all clave, @lured-link
+rule phrase.credito.link 0.22 es wording
+  all credito, @lured-link
 rule phrase.cuenta.link 0.25 es wording
-  all cuenta, @suspect-link
-rule phrase.cuenta.call 0.07 es wording
-  all cuenta, @callback
-rule phrase.de-diciembre.link 0.04 es wording
-  all de diciembre, @suspect-link
-rule phrase.debe.link 0.14 es wording
-  all debe, @suspect-link
-rule phrase.desde.call 0.25 es wording
-  all desde, @callback
-rule phrase.diciembre.link 0.04 es wording
-  all diciembre, @suspect-link
-rule phrase.en-linea.link 0.05 es wording
-  all en linea, @suspect-link
-rule phrase.entrega.link 0.18 es wording
-  all entrega, @suspect-link
-rule phrase.esta.link 0.25 es wording
-  all esta, @suspect-link
-rule phrase.esta-en.link 0.07 es wording
-  all esta en, @suspect-link
-rule phrase.estimado.link 0.06 es wording
-  all estimado, @suspect-link
-rule phrase.eur.link 0.2 es wording
-  all eur, @suspect-link
-rule phrase.evitar.link 0.16 es wording
-  all evitar, @suspect-link
-rule phrase.favor.link 0.2 es wording
-  all favor, @suspect-link
-rule phrase.hemos.link 0.09 es wording
-  all hemos, @suspect-link
-rule phrase.hola.link 0.04 es wording
-  all hola, @suspect-link
-rule phrase.identidad.link 0.15 es wording
-  all identidad, @suspect-link
-rule phrase.informa.link 0.17 es wording
-  all informa, @suspect-link
-rule phrase.ingresa.link 0.04 es wording
-  all ingresa, @suspect-link
-rule phrase.la-entrega.link 0.16 es wording
-  all la entrega, @suspect-link
-rule phrase.las-instrucciones.link 0.13 es wording
-  all las instrucciones, @suspect-link
-rule phrase.los-pasos.link 0.03 es wording
-  all los pasos, @suspect-link
-rule phrase.manana.link 0.08 es wording
-  all manana, @suspect-link
-rule phrase.mensaje-de.link 0.03 es wording
-  all mensaje de, @suspect-link
+  all cuenta, @lured-link
+rule phrase.de-diciembre.link 0.06 es wording
+  all de diciembre, @lured-link
+rule phrase.diciembre.link 0.06 es wording
+  all diciembre, @lured-link
+rule phrase.dinero.call 0.24 es wording
+  all dinero, @lured-call
+rule phrase.entrega.link 0.25 es wording
+  all entrega, @lured-link
+rule phrase.envio-esta.link 0.18 es wording
+  all envio esta, @lured-link
+rule phrase.esta.link 0.05 es wording
+  all esta, @lured-link
+rule phrase.eur.link 0.25 es wording
+  all eur, @lured-link
+rule phrase.evitar.link 0.08 es wording
+  all evitar, @lured-link
+rule phrase.favor.link 0.25 es wording
+  all favor, @lured-link
+rule phrase.ha-sido.link 0.09 es wording
+  all ha sido, @lured-link
+rule phrase.ha-sido.call 0.17 es wording
+  all ha sido, @lured-call
+rule phrase.hoy.call 0.25 es wording
+  all hoy, @lured-call
+rule phrase.informa.link 0.15 es wording
+  all informa, @lured-link
+rule phrase.ingresa.link 0.06 es wording
+  all ingresa, @lured-link
+rule phrase.la-entrega.link 0.12 es wording
+  all la entrega, @lured-link
+rule phrase.llamando-al.call 0.22 es wording
+  all llamando al, @lured-call
+rule phrase.manana.call 0.25 es wording
+  all manana, @lured-call
+rule phrase.multa.call 0.2 es wording
+  all multa, @lured-call
 rule phrase.nombre.link 0.25 es wording
-  all nombre, @suspect-link
-rule phrase.numero.link 0.22 es wording
-  all numero, @suspect-link
-rule phrase.numero-de.link 0.13 es wording
-  all numero de, @suspect-link
+  all nombre, @lured-link
+rule phrase.nombre.call 0.18 es wording
+  all nombre, @lured-call
+rule phrase.nueva.link 0.25 es wording
+  all nueva, @lured-link
 rule phrase.paquete.link 0.25 es wording
-  all paquete, @suspect-link
-rule phrase.paquete-esta.link 0.06 es wording
-  all paquete esta, @suspect-link
-rule phrase.para-evitar.link 0.16 es wording
-  all para evitar, @suspect-link
-rule phrase.pasos.link 0.06 es wording
-  all pasos, @suspect-link
-rule phrase.pedido.link 0.12 es wording
-  all pedido, @suspect-link
-rule phrase.pero.link 0.14 es wording
-  all pero, @suspect-link
-rule phrase.por-favor.link 0.08 es wording
-  all por favor, @suspect-link
-rule phrase.puede.link 0.25 es wording
-  all puede, @suspect-link
-rule phrase.seguridad.link 0.16 es wording
-  all seguridad, @suspect-link
-rule phrase.seguridad.call 0.07 es wording
-  all seguridad, @callback
-rule phrase.sera.link 0.22 es wording
-  all sera, @suspect-link
-rule phrase.sido.link 0.21 es wording
-  all sido, @suspect-link
-rule phrase.sin.link 0.25 es wording
-  all sin, @suspect-link
-rule phrase.sin.call 0.16 es wording
-  all sin, @callback
+  all paquete, @lured-link
+rule phrase.paquete-de.link 0.25 es wording
+  all paquete de, @lured-link
+rule phrase.paquete-esta.link 0.2 es wording
+  all paquete esta, @lured-link
+rule phrase.para-evitar.link 0.08 es wording
+  all para evitar, @lured-link
+rule phrase.pension.call 0.18 es wording
+  all pension, @lured-call
+rule phrase.por-favor.link 0.06 es wording
+  all por favor, @lured-link
+rule phrase.seguridad.link 0.25 es wording
+  all seguridad, @lured-link
+rule phrase.sera.link 0.05 es wording
+  all sera, @lured-link
+rule phrase.sera.call 0.2 es wording
+  all sera, @lured-call
+rule phrase.sido.link 0.13 es wording
+  all sido, @lured-link
+rule phrase.sido.call 0.18 es wording
+  all sido, @lured-call
+rule phrase.siga.link 0.08 es wording
+  all siga, @lured-link
+rule phrase.siguiente.link 0.03 es wording
+  all siguiente, @lured-link
+rule phrase.sin.call 0.17 es wording
+  all sin, @lured-call
+rule phrase.solo.call 0.2 es wording
+  all solo, @lured-call
+rule phrase.soporte.call 0.25 es wording
+  all soporte, @lured-call
 rule phrase.sorteo.link 0.25 es wording
-  all sorteo, @suspect-link
-rule phrase.su-cuenta.link 0.15 es wording
-  all su cuenta, @suspect-link
+  all sorteo, @lured-link
+rule phrase.su-cuenta.link 0.25 es wording
+  all su cuenta, @lured-link
 rule phrase.su-nombre.link 0.25 es wording
-  all su nombre, @suspect-link
+  all su nombre, @lured-link
+rule phrase.su-nombre.call 0.18 es wording
+  all su nombre, @lured-call
+rule phrase.su-numero.call 0.14 es wording
+  all su numero, @lured-call
 rule phrase.su-paquete.link 0.25 es wording
-  all su paquete, @suspect-link
-rule phrase.tarjeta-de.link 0.16 es wording
-  all tarjeta de, @suspect-link
-rule phrase.temporalmente.link 0.05 es wording
-  all temporalmente, @suspect-link
-rule phrase.transferencia.link 0.04 es wording
-  all transferencia, @suspect-link
-rule phrase.usted.link 0.06 es wording
-  all usted, @suspect-link
-rule phrase.usted.call 0.25 es wording
-  all usted, @callback
-rule phrase.usuario.link 0.11 es wording
-  all usuario, @suspect-link
-rule phrase.web.link 0.17 es wording
-  all web, @suspect-link
+  all su paquete, @lured-link
+rule phrase.su-pedido.link 0.15 es wording
+  all su pedido, @lured-link
+rule phrase.tarjeta.link 0.08 es wording
+  all tarjeta, @lured-link
+rule phrase.tarjeta-y.link 0.05 es wording
+  all tarjeta y, @lured-link
+rule phrase.temporalmente.link 0.06 es wording
+  all temporalmente, @lured-link
+rule phrase.tiene-un.call 0.25 es wording
+  all tiene un, @lured-call
+rule phrase.ultimo.call 0.13 es wording
+  all ultimo, @lured-call
+rule phrase.web.link 0.08 es wording
+  all web, @lured-link
+rule phrase.zelle.call 0.22 es wording
+  all zelle, @lured-call

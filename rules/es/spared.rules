@@ -10,6 +10,7 @@ list care
   repartidor* | conductor | chofer | afuera | abajo | timbre | porton | (su | tu | la) (puerta | casa | piso | apartamento | garaje | cochera | coche | carro | taxi)
   llameme | llamame | marqueme | marcame | fuga | gotera | inunda* | incendio | fuego | humo | alarma | olor a gas | monoxido | hervir | apagon
   evacu* | refugio | albergue | tornado | huracan | sismo | tormenta | 112 | desaparecid* | funeral | grua
+  donar sangre | donante* | ven a donar | enferm* | audifono* | andadera | silla de ruedas | gripe
 
 list threat-to-life
   (tenemos | tengo | nos llevamos | levantamos | agarramos) a (su | tu | sus | tus) (hij* | espos* | marido | mujer | madre | padre | mama | papa | niet* | herman* | familia* | sobrin* | nin*)

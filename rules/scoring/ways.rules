@@ -5,19 +5,26 @@
 list organisation
   @bank-brand | @shop-brand | @courier-brand | @official-brand | @service-brand
 
-# A name that is also a word (Chase, Target, Claro) counts as a heading or beside a telling word.
+# A bank's notice names shops and wallets too: "a purchase at Walmart", "added to Apple Pay".
+list mention
+  at | to | by | via | through | with | en | a | por | con
+
+# A name that is also a word (Chase, Target, Claro) needs a heading's place or a telling word.
 list bank-brand
-  @bank-name | <start> ..1 @bank-weak-name | @bank-weak-name (@bank-word | @account | alert | alerts | fraud | online | mobile | security)
+  @bank-name | <start> ..1 @bank-weak-name
+  @bank-weak-name (@bank-word | @account | alert | alerts | fraud | online | mobile | security)
 
 list shop-brand
-  @shop-name | @tech-name | @wallet-name | <start> ..1 @shop-word | @shop-word (@account | order | support | security | store | alert | billing)
+  !@mention (@shop-name | @tech-name | @wallet-name) | <start> ..1 @shop-word
+  @shop-word (@account | order | support | security | store | alert | billing)
   (cuenta | id | soporte | pedido) ..1 @shop-word
 
 list shop-word
   @shop-weak-name | @tech-weak-name | @wallet-weak-name
 
 list courier-brand
-  @courier-name | <start> ..2 @courier-weak-name | @courier-weak-name (@parcel | driver | courier) | @parcel ..2 @courier-weak-name
+  @courier-name | <start> ..2 @courier-weak-name
+  @courier-weak-name ..1 (@parcel | driver | courier) | @parcel ..2 @courier-weak-name
 
 list official-brand
   @government-name | @toll-name | <start> ..1 (@government-weak-name | @toll-weak-name)
@@ -25,45 +32,73 @@ list official-brand
 list service-brand
   @carrier-name | @utility-name | <start> ..1 (@carrier-weak-name | @utility-weak-name)
 
+# What phishing for a sign-in says.
+list account-lure
+  @account-locked | @strange-activity | @verify-details | @restore-access | @new-device | @new-security
+
+list delivery-lure
+  @parcel-stuck | @parcel-fee | @bad-address | @rebook
+
+list official-lure
+  @toll-owed | @fine-owed | @papers-at-risk | @benefit-offer | @health-bait
+
+list offer-lure
+  @points-expiring | @money-waiting | @loan-offer | @job-offer | @investment | @thanks-for-paying
+  @inheritance | @gift ..8 @claim | @claim ..4 @gift | @won ..8 (@gift | @claim | @money | @dear-item)
+
 # The lures of a fake organisation. No real threat or alarm holds one.
 list posing-lure
-  @account-locked | @strange-activity | @not-you | @verify-details | @restore-access | @payment-failed | @update-card
-  @auto-renewed | @parcel-stuck | @parcel-fee | @bad-address | @toll-owed | @fine-owed | @papers-at-risk | @benefit-offer
-  @won | @points-expiring | @money-waiting | @loan-offer | @job-offer | @investment | @reopen-trick | @device-infected
-  @new-device | @thanks-for-paying | @lock-threat | @inheritance | @gift ..8 @claim | @claim ..4 @gift
+  @account-lure | @delivery-lure | @official-lure | @offer-lure | @payment-failed | @update-card
+  @auto-renewed | @reopen-trick | @device-infected | @warranty
+
+list strong-lure
+  @posing-lure | @not-you | @lock-threat | @won | @arrest-threat | @advance-fee | @easy-pay
+
+# Any problem, debt or prize at all. Without one, the slight traits of a link count for nothing.
+list lure
+  @strong-lure | @cancel-charge | @parcel-notice | @owed | @penalty-threat | @cut-off | @pay-demand
+  @gift | @claim | @eligible | @congratulations | @refund-line | @message-waiting | @asks-secret
+  @odd-payment | @stock-greeting | @urgent
 
 # Hiding a threat to someone's life would be a verdict on it.
 when life-at-stake
   all @threat-to-life
-  none @posing-lure, <name-in-host>, <fake-ending>
+  none @posing-lure, @parcel-notice, @claim, @easy-pay, @stock-greeting, @helpdesk
+  none @not-you ..12 @cancel-charge, @charged ..12 (@not-you | @cancel-charge), @phone-lost ..12 @new-number
 
 # "Urgent: your surgery moved, call…" has a callback and an urgency word, and must get through.
 when about-care
   all @care
-  none @posing-lure, @owed, @charged, @pay-demand, @arrest-threat, @penalty-threat, @odd-payment, @asks-secret
-  none @advance-fee, @health-bait, @easy-pay, @warranty, @asks-money, @cancel-charge ..8 @refund-line
+  none @strong-lure, @owed, @charged, @pay-demand, @penalty-threat, @odd-payment, @asks-secret
+  none @asks-money, @cut-off ..8 @within-the-hour, @cancel-charge, @secrecy, @claim
 
 when open-link
-  all <unknown-link>
+  all <unknown-link> | @odd-host | !(@spending ..5 (at | en | from | to)) <shouted-domain>
   none @life-at-stake
+
+list spending
+  purchase | charge | transaction | txn | used | attempt* | spent | spend | made | declined | approved | card | merchant
+  compra | cargo | consumo | tarjeta | transaccion | realiz*
 
 # Anything but a plain domain that the text itself names, as a small firm's text does.
 when suspect-link
-  all @odd-host | <shortener> | <unrelated-domain> | <rare-ending> | <weak-name-in-host> | <name-as-domain>
-  none @life-at-stake
+  all @odd-host | <shortener> | <unrelated-domain> | <cheap-ending> | <rare-ending> | <weak-name-in-host> | <name-as-domain> | <bait-in-domain>, @open-link
 
 when odd-link
-  all @odd-host
-  none @life-at-stake
+  all @odd-host, @open-link
 
 list odd-host
   <ip-address> | <user-info> | <disguised-host> | <shared-host> | <chat-link> | <risky-ending> | <fake-ending>
-  <name-in-host> | <near-name> | <baits-in-host> | <random-domain> | <hyphens-in-host>
+  <name-in-host> | <near-name> | <baits-in-host> | <hyphens-in-host>
+
+list reference
+  @reference-word | @reference-word (number | no | numero | num | nro | is | es | de)
 
 list callback-number
-  !(@reference-word | @reference-word (number | no | numero | num | nro | is | es | de)) <phone>
-  @call-word ..4 <phone>
-  @call-word ..4 (!(@reference-word | @reference-word (number | no | numero | num | nro | is | es | de)) <possible-phone>)
+  !@reference <phone>
+  @call-word ..8 <phone>
+  (at | on | al | en el) <possible-phone>
+  @call-word ..4 (!@reference <possible-phone>)
   @spelt-digit @spelt-digit @spelt-digit @spelt-digit @spelt-digit @spelt-digit @spelt-digit
 
 when callback
@@ -73,6 +108,12 @@ when callback
 when open-reply
   all @asks-answer | @text-me | <email>
   none @life-at-stake
+
+when lured-link
+  all @suspect-link, @lure
+
+when lured-call
+  all @callback, @lure | @charged | @organisation
 
 list any-way
   @open-link | @callback

@@ -16,7 +16,7 @@ const HIDDEN_TEXT_COST = Number(process.env.COST ?? 5)
 const REQUIRED_CASE_COST = 10
 /** Of the public "scams", about a third are adverts or real notices that someone reported. */
 const PUBLIC_SCAM_DOUBT = Number(process.env.DOUBT ?? 0.1)
-const OTHER_DOUBT = 0.002
+const OTHER_DOUBT = 0
 
 export function clusterOf(row: LabelledText): string {
   return row.cluster ?? row.text

@@ -4,7 +4,7 @@ import { plainWords, splitSourceLines } from "../../compiler/sources/source-line
 import type { LabelledText } from "../labelled/labelled-texts"
 import { clusterOf, type Example } from "./examples"
 
-const WAYS = { link: "@suspect-link", call: "@callback" }
+const WAYS = { link: "@lured-link", call: "@lured-call" }
 const FEWEST_CAMPAIGNS = Number(process.env.MINC ?? 6)
 
 /** Their collectors stripped punctuation and word endings, so their form gives them away. */
