@@ -2,6 +2,7 @@ import { useRouter } from "expo-router"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { GuideButton } from "../components/home/GuideButton"
+import { RegionCard } from "../components/settings/RegionCard"
 import { BackButton } from "../components/ui/BackButton"
 import { Button } from "../components/ui/Button"
 import { Group } from "../components/ui/Group"
@@ -11,7 +12,9 @@ import { Screen } from "../components/ui/Screen"
 import { Text } from "../components/ui/Text"
 import { Artwork, type Scene } from "../components/welcome/Artwork"
 import { LanguagePage } from "../components/welcome/LanguagePage"
-import { useSaveSettings } from "../hooks/use-settings"
+import { useSaveSettings, useSettings } from "../hooks/use-settings"
+
+type Page = "language" | "region" | Scene
 
 const PANELS: Scene[] = ["filtered", "kept", "private"]
 
@@ -19,11 +22,27 @@ export default function WelcomeScreen() {
   const { t } = useTranslation()
   const router = useRouter()
   const save = useSaveSettings()
-  const [page, setPage] = useState(0)
-  if (page === 0) return <LanguagePage onContinue={() => setPage(1)} />
+  const { region } = useSettings()
+  const [pages] = useState(
+    () => ["language", ...(region ? [] : ["region"]), ...PANELS] as Page[]
+  )
+  const [index, setIndex] = useState(0)
+  const page = pages[index]
+  const next = () => setIndex(index + 1)
+  const back = <BackButton onPress={() => setIndex(index - 1)} />
 
-  const panel = PANELS[page - 1]
-  const isLast = page === PANELS.length
+  if (page === "language") return <LanguagePage onContinue={next} />
+  if (page === "region") {
+    return (
+      <Screen header={back}>
+        <RegionCard onPick={next} />
+        <Button label={t("welcome.elsewhere")} variant="secondary" onPress={next} />
+      </Screen>
+    )
+  }
+
+  const number = PANELS.indexOf(page) + 1
+  const isLast = number === PANELS.length
 
   // Saved before the set-up steps: iOS may close the app while she is in its settings.
   async function finish() {
@@ -32,25 +51,25 @@ export default function WelcomeScreen() {
 
   return (
     <Screen
-      key={panel}
-      header={<BackButton onPress={() => setPage(page - 1)} />}
+      key={page}
+      header={back}
       footer={
         <Button
           pinned
           label={t(isLast ? "welcome.setUp" : "common.next")}
-          onPress={isLast ? finish : () => setPage(page + 1)}
+          onPress={isLast ? finish : next}
         />
       }
     >
       <SaveFailure visible={save.failed} />
-      {save.failed ? <GuideButton /> : <Artwork scene={panel} />}
+      {save.failed ? <GuideButton /> : <Artwork scene={page} />}
       <Group gap="sm">
-        <Progress done={page} total={PANELS.length} />
+        <Progress done={number} total={PANELS.length} />
         <Text variant="tag" color="muted">
-          {t("common.stepOf", { number: page, total: PANELS.length })}
+          {t("common.stepOf", { number, total: PANELS.length })}
         </Text>
-        <Text variant="title">{t(`welcome.panels.${panel}.title`)}</Text>
-        <Text>{t(`welcome.panels.${panel}.body`)}</Text>
+        <Text variant="title">{t(`welcome.panels.${page}.title`)}</Text>
+        <Text>{t(`welcome.panels.${page}.body`)}</Text>
       </Group>
     </Screen>
   )

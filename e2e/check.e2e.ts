@@ -1,4 +1,4 @@
-import { TEST_TEXT } from "../engine"
+import { MAX_TEXT_LENGTH, TEST_TEXT } from "../engine"
 import { flow } from "./harness/flow"
 import { row, SCAM_TEXT } from "./tour"
 
@@ -104,4 +104,9 @@ flow("a 10 MB paste is cut short, says so, and is judged", async ({ readyPhone }
   await phone.tap("Check this message")
   await phone.sees(SCAM)
   expect((await phone.words()).length).toBeLessThan(3000)
+
+  await phone.tap("Check another message")
+  await phone.field("The message").press("Control+V")
+  await phone.sees(/^This message is very long/)
+  expect(await phone.field("The message").inputValue()).toHaveLength(MAX_TEXT_LENGTH)
 })

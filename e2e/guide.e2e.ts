@@ -74,8 +74,12 @@ flow("a UK phone gets the UK numbers and dates", async ({ readyPhone }) => {
   expect(await phone.words()).not.toContain("911")
 })
 
-flow("elsewhere the country is asked, never guessed", async ({ readyPhone }) => {
-  const phone = await readyPhone({ locale: "en-AU" })
+flow("elsewhere the country is asked, never guessed", async ({ newPhone }) => {
+  const phone = await newPhone({ locale: "en-AU" })
+  await phone.open()
+  for (const name of ["Continue", "Another country", "Next", "Next", "Set up the filter"])
+    await phone.tap(name)
+  await phone.tap("Skip for now")
   await phone.tap(GUIDE)
   await phone.tap("Emergency number")
   await phone.sees("Which country are you in?")

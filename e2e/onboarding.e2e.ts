@@ -12,10 +12,10 @@ flow("first launch to Protected takes 8 taps or fewer", async ({ newPhone }) => 
   const phone = await newPhone({ locale: "en-MX" })
   await phone.open()
   await phone.tap("Español")
+  await phone.tap("Continuar")
   await phone.sees("¿En qué país está?")
   for (const name of [
     "Estados Unidos",
-    "Continuar",
     "Siguiente",
     "Siguiente",
     "Activar el filtro",

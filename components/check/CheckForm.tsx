@@ -2,6 +2,7 @@ import ClipboardPaste from "lucide-react-native/icons/clipboard-paste"
 import { useRef } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, type TextInput } from "react-native"
+import { MAX_TEXT_LENGTH } from "../../engine"
 import type { MessageCheck } from "../../hooks/use-message-check"
 import { Button } from "../ui/Button"
 import { Field } from "../ui/Field"
@@ -45,6 +46,8 @@ export function CheckForm({ message }: { message: MessageCheck }) {
           hint={t("check.textHint")}
           error={problem && t(`check.errors.${problem}`)}
           value={text}
+          // One over, so that the field refuses a huge paste and we still learn of the cut.
+          maxLength={MAX_TEXT_LENGTH + 1}
           onChangeText={message.setText}
           style={styles.message}
         />

@@ -1,10 +1,7 @@
-import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { Image, StyleSheet } from "react-native"
 import { SPACE } from "../../constants/tokens"
-import { useSettings } from "../../hooks/use-settings"
 import { LanguageChoice } from "../settings/LanguageChoice"
-import { RegionCard } from "../settings/RegionCard"
 import { Button } from "../ui/Button"
 import { Group } from "../ui/Group"
 import { Screen } from "../ui/Screen"
@@ -12,8 +9,6 @@ import { Text } from "../ui/Text"
 
 export function LanguagePage({ onContinue }: { onContinue: () => void }) {
   const { t } = useTranslation()
-  // Stays once asked, so that the question does not vanish under her finger.
-  const [asksRegion] = useState(useSettings().region === null)
   return (
     <Screen
       header={null}
@@ -32,7 +27,6 @@ export function LanguagePage({ onContinue }: { onContinue: () => void }) {
         <Text variant="heading">Language · Idioma</Text>
         <LanguageChoice />
       </Group>
-      {asksRegion && <RegionCard />}
     </Screen>
   )
 }
