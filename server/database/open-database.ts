@@ -19,7 +19,7 @@ function sqliteDialect(directory: string) {
   mkdirSync(directory, { recursive: true, mode: 0o700 })
   const database = new Sqlite(path.join(directory, SQLITE_FILE))
   database.pragma("journal_mode = WAL")
-  // A confirmed join must outlive a power cut, and a deleted nickname must not linger.
+  // A confirmed join must outlive a power cut, and a deleted row is to be overwritten.
   database.pragma("synchronous = FULL")
   database.pragma("secure_delete = ON")
   return new SqliteDialect({ database })

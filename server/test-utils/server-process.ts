@@ -28,17 +28,17 @@ export function runScript(script: string, args: string[], environment = {}) {
     child.kill(signal)
     return ended
   }
-  return { ended, printed, stop }
+  return { pid: child.pid, ended, printed, stop }
 }
 
 export async function startServerProcess(environment = {}, script = "server/main.ts") {
-  const { printed, stop } = runScript(script, [], {
+  const { pid, printed, stop } = runScript(script, [], {
     PORT: "0",
     ALLOW_LOCAL_PURCHASES: "true",
     ...environment,
   })
   const [url] = await printed(/http:\/\/[\d.]+:\d+(?=\D)/)
-  return { url, stop }
+  return { pid, url, stop }
 }
 
 export const runAdmin = (environment: object, ...args: string[]) =>
