@@ -21,6 +21,7 @@ it.each([
   ["DATABASE_URL", "mysql://localhost/db"],
   ["ALLOW_LOCAL_PURCHASES", "maybe"],
   ["TRUST_PROXY", "true"],
+  ["TRUST_PROXY", "loopback, 0.0.0.0/0"],
   ["REQUESTS_PER_MINUTE", "0"],
 ])("names %s when it is %s", (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name}: `))

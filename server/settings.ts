@@ -6,8 +6,8 @@ const proxySchema = z.union([
   z.enum(["loopback", "linklocal", "uniquelocal"]),
   z.ipv4(),
   z.ipv6(),
-  z.cidrv4(),
-  z.cidrv6(),
+  // To trust every address would let any caller choose its own.
+  z.union([z.cidrv4(), z.cidrv6()]).refine((range) => !range.endsWith("/0")),
 ])
 
 const environmentSchema = z.object({
