@@ -31,18 +31,18 @@ export function compileRules(
   } = options
 
   const graph = resolveRules(sources)
+  const { tables, signalCount } = buildSignalTables(graph)
   const domains = [...new Set([...sources.hosts.listed, ...listedDomains])]
   // The engine has no Punycode, so it looks a host up in the form that it was written in.
   const international = domains.filter((domain) => domain.includes("xn--"))
   const listed = buildHashTable([...domains, ...international.map(domainToUnicode)])
-  const ruleCount =
-    sources.rules.filter(({ weight }) => weight > 0).length + domains.length
+  const ruleCount = graph.rules.length + domains.length
 
   return writeRuleFile(
-    { tier, version, builtAt, ruleCount },
+    { tier, version, builtAt, ruleCount, signalCount },
     {
       ...buildFoldTable(),
-      ...buildSignalTables(graph),
+      ...tables,
       ...buildFactTable(sources),
       linkWords: buildLinkWords(sources),
       letterPairs: buildLetterPairs(sources),

@@ -19,10 +19,7 @@ export function resolveRules(sources: RuleSources): SignalGraph {
   if (unused) throw new RuleSourceError(unused.place, `no rule uses "${unused.name}"`)
 
   const weighted = sources.rules.filter(({ weight }) => weight > 0)
-  return new SignalGraph(
-    definitions,
-    weighted.sort((a, b) => b.weight - a.weight)
-  )
+  return new SignalGraph(definitions, weighted)
 }
 
 /** Each sector's names, as the lists @bank-name, @bank-weak-name and so on. */

@@ -17,10 +17,9 @@ export interface Signal {
   isWholeText: boolean
 }
 
-export interface ConditionNode {
+export interface Terms {
   all: Signal[]
   none: Signal[]
-  outcome: Signal | Rule
 }
 
 export class SignalGraph {
@@ -29,7 +28,8 @@ export class SignalGraph {
   readonly stems = new Map<string, Signal>()
   readonly traits = new Map<Trait, Signal>()
   /** Each comes after those that it depends on. */
-  readonly conditions: ConditionNode[] = []
+  readonly conditions: (Terms & { raises: Signal })[] = []
+  readonly rules: (Terms & { rule: Rule })[]
   readonly usedNames = new Map<string, Signal>()
 
   private readonly compounds = new Map<string, Signal>()
@@ -42,11 +42,10 @@ export class SignalGraph {
       const earlier = this.definitions.get(definition.name) ?? []
       this.definitions.set(definition.name, [...earlier, definition])
     }
-    const ruleNodes = rules.map((rule) => ({ ...this.terms(rule), outcome: rule }))
-    this.conditions.push(...ruleNodes)
+    this.rules = rules.map((rule) => ({ ...this.terms(rule), rule }))
   }
 
-  private terms({ all, none }: Condition): Omit<ConditionNode, "outcome"> {
+  private terms({ all, none }: Condition): Terms {
     return {
       all: all.map((pattern) => this.resolve(pattern)),
       none: none.map((pattern) => this.resolve(pattern)),
@@ -105,10 +104,10 @@ export class SignalGraph {
 
   private condition(block: Condition): Signal {
     const terms = this.terms(block)
-    const outcome = this.create()
-    outcome.isWholeText = true
-    this.conditions.push({ ...terms, outcome })
-    return outcome
+    const raises = this.create()
+    raises.isWholeText = true
+    this.conditions.push({ ...terms, raises })
+    return raises
   }
 
   private union(members: Signal[]): Signal {

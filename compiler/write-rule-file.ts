@@ -18,7 +18,7 @@ export interface Stamp {
 const alignUp = (offset: number): number => Math.ceil(offset / 8) * 8
 
 export function writeRuleFile(
-  header: Stamp & { tier: Tier; ruleCount: number },
+  header: Stamp & { tier: Tier; ruleCount: number; signalCount: number },
   tables: Tables
 ): Uint8Array {
   let end = DIRECTORY_END
@@ -37,6 +37,7 @@ export function writeRuleFile(
   fields[Header.Version] = header.version
   fields[Header.BuiltAtSeconds] = header.builtAt.getTime() / 1000
   fields[Header.RuleCount] = header.ruleCount
+  fields[Header.SignalCount] = header.signalCount
   fields[Header.FileBytes] = bytes.length
   sections.forEach(({ offset, content }, index) => {
     fields.set([offset, content.length], Header.Size + index * 2)
@@ -48,6 +49,6 @@ export function writeRuleFile(
 
 /** The same rules as a new version, which is how a bad release is undone. */
 export function restampRuleFile(bytes: Uint8Array, stamp: Stamp): Uint8Array {
-  const { header, tables } = readRuleFile(bytes)
-  return writeRuleFile({ ...header, ...stamp }, tables)
+  const { header, tables, signalCount } = readRuleFile(bytes)
+  return writeRuleFile({ ...header, ...stamp, signalCount }, tables)
 }

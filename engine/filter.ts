@@ -1,21 +1,26 @@
+import { listReasons, mainCategory } from "./matching/reasons"
+import { JUNK_SCORE, scoreSignals } from "./matching/score"
 import { Signals } from "./matching/signals"
-import { reachVerdict } from "./matching/verdict"
 import { readRuleFile } from "./rule-file/read-rule-file"
 import { scanText } from "./scan"
 import { senderTrait } from "./sender"
 import { folded, foldText } from "./text/fold"
-import type { Filter, Verdict } from "./types"
+import type { Decision, Filter, Verdict } from "./types"
 
 /**
  * Opens a rule file in place; the bytes must not change while the filter is in use.
  * Throws a `RuleFileError` for a file that it cannot read.
  */
 export function openFilter(bytes: Uint8Array): Filter {
-  const { header, tables } = readRuleFile(bytes)
-  const signals = new Signals(tables)
+  const { header, tables, signalCount } = readRuleFile(bytes)
+  const signals = new Signals(tables, signalCount)
   const ruleIds: string[] = []
 
-  function judge(text: string | null | undefined, sender?: string | null): Verdict {
+  function decide(
+    text?: string | null,
+    sender?: string | null,
+    matched?: number[]
+  ): Decision {
     signals.startText()
     const trait = sender ? senderTrait(tables, sender) : undefined
     if (trait !== undefined) signals.note(trait)
@@ -23,8 +28,16 @@ export function openFilter(bytes: Uint8Array): Filter {
     scanText(tables, signals)
     // The text is not ours to keep.
     folded.source = ""
-    return reachVerdict(tables, signals, ruleIds)
+    const score = scoreSignals(tables, signals, matched)
+    return { action: score >= JUNK_SCORE ? "junk" : "allow", score: score / JUNK_SCORE }
   }
 
-  return { header, judge }
+  function judge(text?: string | null, sender?: string | null): Verdict {
+    const matched: number[] = []
+    const { action, score } = decide(text, sender, matched)
+    const reasons = listReasons(tables, signals, matched, ruleIds)
+    return { action, score, category: mainCategory(tables, matched), reasons }
+  }
+
+  return { header, judge, decide: (text, sender) => decide(text, sender) }
 }

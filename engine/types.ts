@@ -67,9 +67,12 @@ export interface Reason {
   spans: Span[]
 }
 
-export interface Verdict {
+export interface Decision {
   action: "junk" | "allow"
   score: number
+}
+
+export interface Verdict extends Decision {
   /** The subject that weighs most among the reasons; "other" when none has one. */
   category: Category
   /** Heaviest first. An allowed text can have reasons too. */
@@ -80,4 +83,6 @@ export interface Filter {
   header: RuleFileHeader
   /** Never throws. A missing text counts as an empty one. */
   judge(text: string | null | undefined, sender?: string | null): Verdict
+  /** The same answer without its reasons, for a host that shows none. */
+  decide(text: string | null | undefined, sender?: string | null): Decision
 }

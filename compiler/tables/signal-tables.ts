@@ -1,112 +1,131 @@
 import { CATEGORIES, CAUSES, LANGUAGES, RULE_KINDS } from "../../engine"
-import { NOT_AFTER, type Tables } from "../../engine/rule-file/layout"
+import { Reach, RuleRow, type Tables } from "../../engine/rule-file/layout"
 import { Trait } from "../../engine/traits"
-import type { Signal, SignalGraph } from "../signal-graph"
-import type { Rule } from "../sources/parse-rules"
+import type { Signal, SignalGraph, Terms } from "../signal-graph"
 import { sixteenBits } from "./sixteen-bits"
 import { buildTrie } from "./trie-table"
 
 type SignalTables = Pick<
   Tables,
-  "words" | "lists" | "traits" | "signals" | "joins" | "conditions" | "rules" | "ruleIds"
+  "words" | "lists" | "traits" | "joins" | "conditions" | "leads" | "rules" | "ruleIds"
 >
 
 /** Lays the graph out in the rows that engine/rule-file/layout.ts describes. */
-export function buildSignalTables(graph: SignalGraph): SignalTables {
-  const numbers = numberSignals(graph)
-  const numberOf = (signal: Signal): number => numbers.get(signal) as number
-  const lists = new ListPool()
-
-  function raisedBy(signals: (Signal | undefined)[]): number {
-    const raised = new Set(signals.filter((signal) => signal !== undefined))
-    for (const signal of raised) for (const parent of signal.parents) raised.add(parent)
-    const kept = [...raised].filter((signal) => numbers.has(signal))
-    return lists.add(kept.map(numberOf).sort((a, b) => a - b))
-  }
+export function buildSignalTables(graph: SignalGraph): {
+  tables: SignalTables
+  signalCount: number
+} {
+  const layout = new Layout(graph)
 
   const words = buildTrie([...graph.words.keys(), ...graph.stems.keys()], (prefix) => {
     const stems = [...prefix].map((_, last) => graph.stems.get(prefix.slice(0, last + 1)))
-    return [raisedBy([graph.words.get(prefix), ...stems]), raisedBy(stems)]
+    return [layout.raisedBy([graph.words.get(prefix), ...stems]), layout.raisedBy(stems)]
   })
-
-  const traitCount = Object.keys(Trait).length / 2
-  const traits = Array.from({ length: traitCount + 1 }, (_, trait) =>
-    raisedBy([graph.traits.get(trait)])
+  // An enum has a key for each name and for each number.
+  const traits = Array.from({ length: Object.keys(Trait).length / 2 + 1 }, (_, trait) =>
+    layout.raisedBy([graph.traits.get(trait)])
   )
+  const conditions = graph.conditions.flatMap((condition) => [
+    ...layout.termsOf(condition),
+    layout.raisedBy([condition.raises]),
+  ])
 
-  const rules: Rule[] = []
-  const filedUnder = new Map<Signal, number[]>()
-  const conditions = graph.conditions.flatMap(({ all, none, outcome }, index) => {
-    filedUnder.set(all[0], [...(filedUnder.get(all[0]) ?? []), index + 1])
-    const terms = [lists.add(all.map(numberOf)), lists.add(none.map(numberOf))]
-    return "id" in outcome
-      ? [...terms, 0, rules.push(outcome)]
-      : [...terms, raisedBy([outcome]), 0]
-  })
-
-  const joins = [0]
-  const signals = [0, 0]
-  for (const signal of numbers.keys()) {
-    signals.push(
-      signal.joins.length > 0 ? joins.length : 0,
-      lists.add(filedUnder.get(signal) ?? [])
-    )
-    for (const { left, gap, isNegated, raises } of signal.joins) {
-      joins.push(
-        numberOf(left),
-        gap + 1 + (isNegated ? NOT_AFTER : 0),
-        raisedBy([raises])
-      )
+  let ids = ""
+  const rules: number[] = []
+  const leads = [0]
+  for (const lead of layout.leads) {
+    leads.push(rules.length)
+    for (const node of graph.rules.filter(({ all }) => all[0] === lead)) {
+      const { id, weight, kind, lang, category, cause } = node.rule
+      const row = rules.length
+      ;[rules[row + RuleRow.Lead], rules[row + RuleRow.Terms]] = layout.termsOf(node)
+      rules[row + RuleRow.Weight] = Math.round(weight * 100)
+      rules[row + RuleRow.Kind] = RULE_KINDS.indexOf(kind)
+      rules[row + RuleRow.Language] = LANGUAGES.indexOf(lang)
+      rules[row + RuleRow.Category] = CATEGORIES.indexOf(category)
+      rules[row + RuleRow.Cause] = CAUSES.indexOf(cause)
+      rules[row + RuleRow.IdStart] = ids.length
+      rules[row + RuleRow.IdEnd] = (ids += id).length
     }
-    if (signal.joins.length > 0) joins.push(0)
   }
 
   return {
-    words,
-    traits: sixteenBits("traits", traits),
-    signals: sixteenBits("signals", signals),
-    joins: sixteenBits("joins", joins),
-    conditions: sixteenBits("conditions", conditions),
-    lists: sixteenBits("lists", lists.values),
-    ...buildRuleRows(rules),
+    signalCount: layout.numbers.size,
+    tables: {
+      words,
+      traits: sixteenBits("traits", traits),
+      conditions: sixteenBits("conditions", [...conditions, 0]),
+      leads: sixteenBits("leads", [...leads, rules.length]),
+      rules: sixteenBits("rules", rules),
+      ruleIds: new TextEncoder().encode(ids),
+      joins: sixteenBits("joins", layout.joins),
+      lists: sixteenBits("lists", layout.lists),
+    },
   }
 }
 
-/** Only signals that a phrase or condition reads get a number; the rest just pass theirs up. */
-function numberSignals({ signals, conditions }: SignalGraph): Map<Signal, number> {
-  const read = new Set([
-    ...signals.flatMap((signal) => signal.joins.flatMap(({ left }) => [left, signal])),
-    ...conditions.flatMap(({ all, none }) => [...all, ...none]),
-  ])
-  const kept = signals.filter((signal) => read.has(signal))
-  return new Map(kept.map((signal, index) => [signal, index + 1]))
-}
+class Layout {
+  /** The first terms of rules. They get the lowest numbers. */
+  readonly leads: Set<Signal>
+  /** Only signals that something looks back at are remembered, and so need a number. */
+  readonly numbers: Map<Signal, number>
+  readonly lists = [0, 0]
+  readonly joins = [0]
 
-function buildRuleRows(rules: Rule[]): Pick<Tables, "rules" | "ruleIds"> {
-  let ids = ""
-  const rows = rules.flatMap(({ id, weight, kind, lang, category, cause }) => [
-    Math.round(weight * 100),
-    RULE_KINDS.indexOf(kind),
-    LANGUAGES.indexOf(lang),
-    CATEGORIES.indexOf(category),
-    CAUSES.indexOf(cause),
-    ids.length,
-    (ids += id).length,
-  ])
-  return { rules: sixteenBits("rules", rows), ruleIds: new TextEncoder().encode(ids) }
-}
+  private readonly listOffsets = new Map([["0,0", 0]])
+  private readonly joinOffsets = new Map<Signal, number>()
 
-/** Zero-ended runs of numbers, each stored once. */
-class ListPool {
-  readonly values = [0]
-  private readonly offsets = new Map([["", 0]])
+  constructor({ signals, conditions, rules }: SignalGraph) {
+    this.leads = new Set(rules.map(({ all }) => all[0]))
+    const remembered = new Set([
+      ...this.leads,
+      ...[...conditions, ...rules].flatMap(({ all, none }) => [...all, ...none]),
+      ...signals.flatMap(({ joins }) => joins.map(({ left }) => left)),
+    ])
+    this.numbers = new Map([...remembered].map((signal, index) => [signal, index + 1]))
+  }
 
-  add(list: number[]): number {
-    const content = list.join()
-    if (!this.offsets.has(content)) {
-      this.offsets.set(content, this.values.length)
-      this.values.push(...list, 0)
+  /** The lead's number, and the list of the other terms. */
+  termsOf({ all, none }: Terms): [lead: number, terms: number] {
+    const [lead, ...others] = this.numbersOf(all)
+    return [lead, this.add([...others, 0, ...this.numbersOf(none), 0])]
+  }
+
+  /** The list that raises these signals and every list that holds them. */
+  raisedBy(signals: (Signal | undefined)[]): number {
+    const raised = new Set(signals.filter((signal) => signal !== undefined))
+    for (const signal of raised) for (const parent of signal.parents) raised.add(parent)
+    const inOrder = [...raised].sort((a, b) => a.index - b.index)
+    const runs = inOrder
+      .filter(({ joins }) => joins.length > 0)
+      .map((signal) => this.joinsOf(signal))
+    return this.add([...this.numbersOf(inOrder), 0, ...runs, 0])
+  }
+
+  /** The lists that a run raises are added first, so they lie before any that tries the run. */
+  private joinsOf(signal: Signal): number {
+    if (!this.joinOffsets.has(signal)) {
+      const rows = signal.joins.flatMap(({ left, gap, isNegated, raises }) => [
+        ...this.numbersOf([left]),
+        gap + 1 + (isNegated ? Reach.Negated : 0),
+        this.raisedBy([raises]),
+      ])
+      this.joinOffsets.set(signal, this.joins.length)
+      this.joins.push(...rows, 0)
     }
-    return this.offsets.get(content) as number
+    return this.joinOffsets.get(signal) as number
+  }
+
+  private numbersOf(signals: Signal[]): number[] {
+    return signals.flatMap((signal) => this.numbers.get(signal) ?? [])
+  }
+
+  private add(list: number[]): number {
+    const content = list.join()
+    if (!this.listOffsets.has(content)) {
+      this.listOffsets.set(content, this.lists.length)
+      this.lists.push(...list)
+    }
+    return this.listOffsets.get(content) as number
   }
 }

@@ -43,19 +43,20 @@ const IS_CLOSING = charSet(".:;!?*")
 
 export function findLinks(tables: Tables): Link[] {
   const links: Link[] = []
-  const { length } = folded
+  const { anchors } = folded
   let taken = 0
   let read = 0
 
-  for (let at = 0; at < length; at++) {
+  for (let index = 0; index < anchors.length; index++) {
+    const at = anchors[index]
     const char = chars[at]
-    if (char !== Char.Dot && char !== Char.Colon) continue
+    if (at < taken) continue
 
     let link: Link | undefined
     if (char === Char.Colon) {
       if (chars[at + 1] !== Char.Slash) continue
       link = linkWithScheme(tables, at, taken)
-    } else if (at >= read) {
+    } else if (char === Char.Dot && at >= read) {
       if (IS_WORD_CHAR[chars[at + 1]] === 0 || IS_LABEL_CHAR[charBefore(at)] === 0)
         continue
       read = endOfLabels(at + 1)
@@ -64,7 +65,6 @@ export function findLinks(tables: Tables): Link[] {
     if (link !== undefined) {
       links.push(link)
       read = taken = link.end
-      at = link.end - 1
     }
   }
   return links

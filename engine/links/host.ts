@@ -1,7 +1,7 @@
 import { key } from "../rule-file/hashed-key"
 import { Fact, type Tables } from "../rule-file/layout"
 import { Char } from "../text/characters"
-import { Mark, chars, folded, marks, marksOf, origins } from "../text/fold"
+import { Mark, chars, folded, marks, marksOf, originOf } from "../text/fold"
 
 /** Places in the folded text. In "pay.smith.co.uk" the name is "smith". */
 export interface Host {
@@ -73,8 +73,8 @@ function isListedAsWritten(tables: Tables, start: number, end: number): boolean 
   key.reset()
   for (let at = end - 1; at >= start; at--) {
     if (!isOtherLetter(at)) key.add(chars[at])
-    else if (at === start || origins[at - 1] !== origins[at]) {
-      const letter = folded.source[origins[at]]
+    else {
+      const letter = folded.source.charAt(originOf(at))
       key.add(
         ((marks[at] & Mark.Capital) === 0 ? letter : letter.toLowerCase()).charCodeAt(0)
       )

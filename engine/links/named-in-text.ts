@@ -1,5 +1,5 @@
 /** A real firm signs its text with the name that its domain has. A throwaway domain has none. */
-import { tokenEnds, tokenStarts } from "../matching/signals"
+import { endOfToken, startOfToken } from "../matching/signals"
 import { chars, isCapital } from "../text/fold"
 import type { Host } from "./host"
 
@@ -9,12 +9,13 @@ const LONGEST_ABBREVIATION = 7
 
 export function isNamedInText(host: Host, lastToken: number): boolean {
   for (let token = 1; token <= lastToken; token++) {
-    const start = tokenStarts[token]
-    const end = tokenEnds[token]
+    const start = startOfToken(token)
+    if (!isCapital(start)) continue
+    const end = endOfToken(token)
     const isTheLink = start <= host.nameStart && host.nameStart < end
-    if (!isCapital(start) || end - start < SHORTEST_WORD || isTheLink) continue
+    if (end - start < SHORTEST_WORD || isTheLink) continue
     if (holdsWord(host, start, end)) return true
-    const nextEnd = tokenEnds[Math.min(token + 1, lastToken)]
+    const nextEnd = endOfToken(Math.min(token + 1, lastToken))
     const holdsLink = start < host.nameStart && host.nameStart < nextEnd
     if (abbreviates(host, start, holdsLink ? end : nextEnd)) return true
   }

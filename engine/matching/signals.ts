@@ -5,134 +5,129 @@
  *   @account ..3 @locked     "your card has been blocked"
  *   "card" raises @account at 2; "blocked" raises @locked at 5, whose join finds 2 in reach.
  *
- * Positions run on from text to text, so nothing has to be cleared between texts.
+ * Without a JIT, a write to a typed array costs as much as six reads. So a hit is one number,
+ * and positions run on from text to text, so that nothing has to be cleared.
  */
-import {
-  ConditionRow,
-  JoinRow,
-  NOT_AFTER,
-  SignalRow,
-  type Tables,
-} from "../rule-file/layout"
+import { JoinRow, Reach, type Tables } from "../rule-file/layout"
 import { FOLDED_CAPACITY } from "../text/fold"
 import { Trait } from "../traits"
 
-/** A signal's latest two hits: the one before serves when the latest overlaps a join's right. */
+/** A hit is its last position, then how many tokens before that it began. */
 const enum Hit {
-  Last,
-  First,
-  Earlier,
-  Size = 4,
+  Shift = 8,
+  LongestSpan = 0xff,
+  /** Leaves room for the longest text within 31 bits. */
+  LastStartingPosition = 1 << 22,
 }
 
-const LAST_SAFE_POSITION = 2 ** 30
+/** For each token, `start << 16 | end` in the folded text. Token 0 is the empty start. */
+export const tokens = new Int32Array(FOLDED_CAPACITY)
 
-/** The stretch of the folded text that each token covers. Token 0 is the empty start. */
-export const tokenStarts = new Int32Array(FOLDED_CAPACITY)
-export const tokenEnds = new Int32Array(FOLDED_CAPACITY)
+export function startOfToken(token: number): number {
+  return tokens[token] >>> 16
+}
+
+export function endOfToken(token: number): number {
+  return tokens[token] & 0xffff
+}
 
 export class Signals {
-  /** One bit for each condition whose first term has been raised. */
-  readonly waiting: Int32Array
-  private readonly hits: Int32Array
+  /** Each signal's latest hit. It belongs to this text if it is `floor` or more. */
+  readonly hits: Int32Array
+  floor = 0
+  /** The signals raised in this text that rules are filed under. */
+  readonly leads: Uint16Array
+  leadCount = 0
+  lastToken = 0
+
+  /** The hit before the latest, for when the latest overlaps the right side of a join. */
+  private readonly earlierHits: Int32Array
   private readonly lists: Uint16Array
   private readonly traits: Uint16Array
-  private readonly rows: Uint16Array
   private readonly joins: Uint16Array
+  private readonly lastLead: number
   private base = 0
-  private position = 0
 
-  constructor(tables: Tables) {
+  constructor(tables: Tables, signalCount: number) {
     this.lists = tables.lists
     this.traits = tables.traits
-    this.rows = tables.signals
     this.joins = tables.joins
-    this.hits = new Int32Array((tables.signals.length >> 1) * Hit.Size)
-    this.waiting = new Int32Array(
-      ((tables.conditions.length / ConditionRow.Size) >> 5) + 1
-    )
+    this.lastLead = tables.leads.length - 2
+    this.hits = new Int32Array(signalCount + 1)
+    this.earlierHits = new Int32Array(signalCount + 1)
+    this.leads = new Uint16Array(tables.leads.length)
   }
 
   startText(): void {
-    if (this.position > LAST_SAFE_POSITION) {
+    this.base += this.lastToken + Reach.Longest + 1
+    if (this.base > Hit.LastStartingPosition) {
       this.hits.fill(0)
-      this.position = 0
+      this.earlierHits.fill(0)
+      this.base = Reach.Longest + 1
     }
-    this.base = this.position += NOT_AFTER
+    this.floor = this.base << Hit.Shift
+    this.lastToken = this.leadCount = 0
     this.note(Trait.Start)
   }
 
-  get lastToken(): number {
-    return this.position - this.base
-  }
-
   addToken(start: number, end: number, list: number): void {
-    const position = ++this.position
-    tokenStarts[position - this.base] = start
-    tokenEnds[position - this.base] = end
-    if (list !== 0) this.raise(list, position, position)
+    const token = ++this.lastToken
+    tokens[token] = (start << 16) | end
+    if (list !== 0) this.raise(list, this.base + token, this.base + token)
   }
 
-  /** Gives the latest token a trait. */
-  note(trait: Trait): void {
-    this.raise(this.traits[trait], this.position, this.position)
-  }
-
-  noteAt(trait: Trait, token: number): void {
-    this.raise(this.traits[trait], this.base + token, this.base + token)
+  note(trait: Trait, token = this.lastToken): void {
+    const list = this.traits[trait]
+    if (list !== 0) this.raise(list, this.base + token, this.base + token)
   }
 
   /** Raises a list over the same words as a signal that is already raised. */
   raiseWith(list: number, signal: number): void {
-    const hit = signal * Hit.Size
-    this.raise(list, this.hits[hit + Hit.First], this.hits[hit + Hit.Last])
-  }
-
-  has(signal: number): boolean {
-    return this.hits[signal * Hit.Size] >= this.base
+    const last = this.hits[signal] >> Hit.Shift
+    this.raise(list, last - (this.hits[signal] & Hit.LongestSpan), last)
   }
 
   firstTokenOf(signal: number): number {
-    return this.hits[signal * Hit.Size + Hit.First] - this.base
+    return this.lastTokenOf(signal) - (this.hits[signal] & Hit.LongestSpan)
   }
 
   lastTokenOf(signal: number): number {
-    return this.hits[signal * Hit.Size + Hit.Last] - this.base
+    return (this.hits[signal] >> Hit.Shift) - this.base
   }
 
+  /** A list is the signals to remember, a zero, the runs of joins to try, and a zero. */
   private raise(list: number, first: number, last: number): void {
-    const { lists, hits, rows, joins } = this
-    for (let signal = lists[list]; signal > 0; signal = lists[++list]) {
-      const hit = signal * Hit.Size
-      const previous = hits[hit]
-      if (previous !== last) {
-        hits[hit + Hit.Earlier + Hit.Last] = previous
-        hits[hit + Hit.Earlier + Hit.First] = hits[hit + Hit.First]
-      } else if (hits[hit + Hit.First] <= first) continue
-      hits[hit] = last
-      hits[hit + Hit.First] = first
+    const { lists, hits, joins, floor } = this
+    const span = last - first
+    const hit = (last << Hit.Shift) | (span < Hit.LongestSpan ? span : Hit.LongestSpan)
+    let at = list
 
-      const row = signal * SignalRow.Size
-      let entry = rows[row + SignalRow.Conditions]
-      if (entry > 0 && previous < this.base) {
-        for (let condition = lists[entry]; condition > 0; condition = lists[++entry]) {
-          this.waiting[(condition - 1) >> 5] |= 1 << (condition - 1)
-        }
-      }
+    for (let signal = lists[at]; signal > 0; signal = lists[++at]) {
+      const previous = hits[signal]
+      if (previous < floor) {
+        if (signal <= this.lastLead) this.leads[this.leadCount++] = signal
+      } else if (previous >> Hit.Shift !== last) this.earlierHits[signal] = previous
+      else if (previous >= hit) continue
+      hits[signal] = hit
+    }
 
-      let join = rows[row + SignalRow.Joins]
+    for (let join = lists[++at]; join > 0; join = lists[++at]) {
       for (let left = joins[join]; left > 0; left = joins[(join += JoinRow.Size)]) {
-        let leftHit = left * Hit.Size
-        let distance = first - hits[leftHit]
-        if (distance <= 0) distance = first - hits[(leftHit += Hit.Earlier)]
+        let leftHit = hits[left]
         const reach = joins[join + JoinRow.Reach]
-        if (reach < NOT_AFTER) {
-          if (distance <= reach && distance > 0) {
-            this.raise(joins[join + JoinRow.Raises], hits[leftHit + Hit.First], last)
-          }
-        } else if (distance > reach - NOT_AFTER || distance <= 0) {
-          this.raise(joins[join + JoinRow.Raises], first, last)
-        }
+        if (leftHit < floor && reach < Reach.Negated) continue
+
+        if (leftHit >> Hit.Shift >= first) leftHit = this.earlierHits[left]
+        const leftEnd = leftHit >> Hit.Shift
+        const isInReach = leftEnd < first && first - leftEnd <= (reach & Reach.Longest)
+        const raises = joins[join + JoinRow.Raises]
+        // A list raises only earlier ones, so that even a corrupt file cannot loop.
+        if (isInReach === reach >= Reach.Negated || !(raises < list)) continue
+        this.raise(
+          raises,
+          isInReach ? leftEnd - (leftHit & Hit.LongestSpan) : first,
+          last
+        )
       }
     }
   }

@@ -15,7 +15,7 @@ import { Trait } from "../traits"
 import { MOST_DIGITS, Shape, shapeOf, type DigitGroups } from "./phone-shapes"
 
 /** "8OO-555-Ol42" is dialled all the same. */
-export const AS_DIGIT = charMap(DIGITS + "oli", DIGITS + "011")
+const AS_DIGIT = charMap(DIGITS + "oli", DIGITS + "011")
 
 const IS_SEPARATOR = charSet(" \n-.()[]_*~")
 /** Between two digits, these continue one date, time, amount or reference. */

@@ -17,6 +17,7 @@ export const enum Header {
   Version,
   BuiltAtSeconds,
   RuleCount,
+  SignalCount,
   FileBytes,
   Size,
 }
@@ -28,13 +29,15 @@ export const SECTIONS = {
   /** Tries of the words in rules, and of the words looked for inside links. */
   words: Uint16Array,
   linkWords: Uint16Array,
-  /** Runs of numbers, each ended by a zero. Offset 0 is the empty run. */
+  /** Pairs of zero-ended runs of numbers. Offset 0 is the empty pair. */
   lists: Uint16Array,
-  /** Trait → the list of signals that it raises. */
+  /** Trait → the list that it raises. */
   traits: Uint16Array,
-  signals: Uint16Array,
   joins: Uint16Array,
+  /** The `when` blocks, ended by a zero. */
   conditions: Uint16Array,
+  /** Signal → where the rules whose first term it is start in `rules`, and so where the last's end. */
+  leads: Uint16Array,
   rules: Uint16Array,
   ruleIds: Uint8Array,
   /** A hash table from hosts, phone numbers and misspelt names to `Fact` flags. */
@@ -69,13 +72,6 @@ export const enum FoldKind {
   LookAlike,
 }
 
-/** A row of `signals`: where to go on once the signal is raised. */
-export const enum SignalRow {
-  Joins,
-  Conditions,
-  Size,
-}
-
 /** A row of `joins`: "this signal, shortly after that one". Runs end at a zero `Left`. */
 export const enum JoinRow {
   Left,
@@ -85,20 +81,23 @@ export const enum JoinRow {
   Size,
 }
 
-/** Set in a join's `Reach` for "this signal, but not shortly after that one". */
-export const NOT_AFTER = 0x100
+export const enum Reach {
+  Longest = 0x3f,
+  /** "This signal, but not shortly after that one". */
+  Negated = 0x40,
+}
 
-/** A row of `conditions`. A condition comes after every one that it depends on. */
 export const enum ConditionRow {
-  All,
-  None,
+  /** The first term, and the list of the others. */
+  Lead,
+  Terms,
   Raises,
-  /** The rule's index plus one, or zero. */
-  Rule,
   Size,
 }
 
 export const enum RuleRow {
+  Lead,
+  Terms,
   /** In hundredths, so that sums are exact. */
   Weight,
   Kind,

@@ -25,6 +25,7 @@ export class RuleFileError extends Error {
 export interface RuleFile {
   header: RuleFileHeader
   tables: Tables
+  signalCount: number
 }
 
 /** Checks the header and the bounds of each table, and reads none of the tables. */
@@ -60,6 +61,7 @@ export function readRuleFile(file: Uint8Array): RuleFile {
       ruleCount: fields[Header.RuleCount],
     },
     tables: tables as Tables,
+    signalCount: fields[Header.SignalCount],
   }
 }
 
@@ -76,7 +78,9 @@ function checkHeader(fields: Uint32Array, length: number): void {
   if (length < DIRECTORY_END || length < fields[Header.FileBytes]) {
     throw new RuleFileError("truncated", `it is cut off after ${length} bytes`)
   }
-  if (length > fields[Header.FileBytes] || fields[Header.Tier] >= TIERS.length) {
+  const isInRange =
+    fields[Header.Tier] < TIERS.length && fields[Header.SignalCount] <= 0xffff
+  if (length > fields[Header.FileBytes] || !isInRange) {
     throw new RuleFileError("corrupt", "its header does not describe it")
   }
 }

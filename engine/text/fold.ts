@@ -7,7 +7,7 @@
  * The buffers are shared, as one text is judged at a time.
  */
 import { FoldCell, FoldKind, type Tables } from "../rule-file/layout"
-import { Char, charSet } from "./characters"
+import { Char, DIGITS, LETTERS, charSet } from "./characters"
 
 /** The longest SMS, in 255 parts, holds 39,015 characters. */
 export const MAX_TEXT_LENGTH = 40_000
@@ -18,89 +18,117 @@ export const enum Mark {
   LookAlike = 1 << FoldKind.LookAlike,
   AfterInvisible = 1 << 4,
   Capital = 1 << 5,
-  Disguise = Styled | LookAlike | AfterInvisible,
+  /** Real adverts use styled letters too. */
+  Disguise = LookAlike | AfterInvisible,
 }
 
 /** Readers may look this far past the end, and find `Char.End`. */
 const PADDING = 8
-// A ligature folds to two characters.
-export const FOLDED_CAPACITY = MAX_TEXT_LENGTH * 2 + PADDING
+export const FOLDED_CAPACITY = MAX_TEXT_LENGTH + 1 + PADDING
 
 export const chars = new Uint8Array(FOLDED_CAPACITY)
 export const marks = new Uint8Array(FOLDED_CAPACITY)
-/** Where each character starts in the text as written. */
-export const origins = new Uint16Array(FOLDED_CAPACITY)
+/** How far each character has moved from its place in the text as written. */
+const shifts = new Uint16Array(FOLDED_CAPACITY)
 
 export const folded = {
   source: "",
   length: 0,
-  /** Every mark that the text has, `Capital` apart. */
-  marks: 0,
+  /** The places of the dots and colons, around which links are looked for. */
+  anchors: [] as number[],
+  hasDisguise: false,
 }
 
 const IS_CLOSER = charSet(")]}>")
 const IS_OPENER = charSet("([{<")
 const WRITTEN_DOTS = [".", "dot", "punto"]
+/** Most characters stay as they are, and cost one write. */
+const IS_FOLDED = charSet(LETTERS.slice(0, -1) + DIGITS + " ,-/!?(")
 
 export function foldText(tables: Tables, text: string): void {
   const { foldPages, foldCells } = tables
-  const end = Math.min(text.length, MAX_TEXT_LENGTH)
+  const isFolded = IS_FOLDED
+  const output = chars
+  const anchors: number[] = []
+  let end = Math.min(text.length, MAX_TEXT_LENGTH)
   let length = 0
   let pending = 0
-  folded.source = text
-  folded.marks = 0
+  let seen = 0
+  let shiftedFrom = 0
+  let shift = 0
+  marks.fill(0, 0, folded.length + PADDING)
 
   for (let at = 0; at < end; at++) {
     let code = text.charCodeAt(at)
-    origins[length] = at
-    if ((code >= Char.A && code <= Char.Z) || code === Char.Space) {
-      marks[length] = pending
-      chars[length++] = code
-      pending = 0
+    if (at - length !== shift) {
+      shifts.fill(shift, shiftedFrom, length)
+      shift = at - length
+      shiftedFrom = length
+    }
+    if (code < 128 && isFolded[code] === 1 && pending === 0) {
+      output[length++] = code
       continue
     }
 
     if (code >= 0xd800 && (code = text.codePointAt(at) as number) > 0xffff) at++
     const cell = foldCells[(foldPages[code >> 8] << 8) | (code & 0xff)]
     const kind = cell >> FoldCell.KindShift
-    const char = cell & FoldCell.CharMask
+    let char = cell & FoldCell.CharMask
     if (char === 0) {
-      if (kind === FoldKind.LookAlike) folded.marks |= pending = Mark.AfterInvisible
+      if (kind === FoldKind.LookAlike) pending = Mark.AfterInvisible
       continue
     }
+    if (kind !== FoldKind.Plain) pending |= 1 << kind
+    if (char >= Char.CapitalA && char <= Char.CapitalZ) {
+      char += Char.A - Char.CapitalA
+      pending |= Mark.Capital
+    }
+    if (pending !== 0) marks[length] = pending
+    output[length++] = char
 
-    if (kind !== FoldKind.Plain) folded.marks |= pending |= 1 << kind
-    const isCapital = char >= Char.CapitalA && char <= Char.CapitalZ
-    marks[length] = isCapital ? pending | Mark.Capital : pending
-    chars[length++] = isCapital ? char + 32 : char
     const second = (cell >> FoldCell.CharBits) & FoldCell.CharMask
     if (second !== 0) {
-      origins[length] = origins[length - 1]
       marks[length] = pending
-      chars[length++] = second
-    } else if (char === Char.Dot) {
+      output[length++] = second
+      // A ligature grows, so the buffers fill before the text ends.
+      end = Math.min(end, at + 1 + MAX_TEXT_LENGTH - length)
+    } else if (char === Char.Colon) anchors.push(length - 1)
+    else if (char === Char.Dot) {
       // "name .com" and "name. com" hide a link from filters, but not from readers.
       const skip = text.charCodeAt(at + 1) === Char.Space ? 1 : 0
       const follows = charBefore(length - 1) === Char.Space
       if ((skip === 1 || follows) && startsWithCom(text, at + 1 + skip)) {
         at += skip
-        if (follows) chars[--length - 1] = Char.Dot
+        if (follows) output[--length - 1] = Char.Dot
       }
+      anchors.push(length - 1)
     } else if (IS_CLOSER[char] === 1) {
       const dot = writtenDotBefore(length - 1)
       if (dot >= 0) {
-        chars[dot] = Char.Dot
+        marks.fill(0, dot, length)
         marks[dot] = Mark.LookAlike
+        output[dot] = Char.Dot
+        anchors.push(dot)
         length = dot + 1
         if (text.charCodeAt(at + 1) === Char.Space) at++
       }
     }
+    seen |= pending
     pending = 0
   }
 
-  origins[length] = end
-  for (let at = length; at < length + PADDING; at++) chars[at] = marks[at] = Char.End
+  shifts.fill(shift, shiftedFrom, length)
+  shifts[length] = end - length
+  output.fill(Char.End, length, length + PADDING)
+  folded.source = text
   folded.length = length
+  folded.anchors = anchors
+  folded.hasDisguise = (seen & Mark.Disguise) !== 0
+}
+
+/** Where a folded character starts in the text as written. */
+export function originOf(at: number): number {
+  return (at + shifts[at]) & 0xffff
 }
 
 function startsWithCom(text: string, at: number): boolean {

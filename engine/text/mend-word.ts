@@ -20,7 +20,8 @@ const SHORTEST_PART = 4
 const SHORTEST_GLUED_NUMBER = 3
 const SHORTEST_SPLIT_WORD = 5
 /** The most spaced letters taken as the ending of a stem. */
-const LONGEST_ENDING = 8
+const LONGEST_ENDING = 5
+const LONGEST_WORD = 24
 
 const enum Repair {
   Substituted = 1,
@@ -34,14 +35,31 @@ export const mended = { signals: 0, end: 0, isDisguised: false }
 
 let trie: Uint16Array = new Uint16Array(0)
 let wordStart = 0
+let mayHaveEnding = false
 
-/** Fills `mended` with the longest word that starts here. `mended.signals` is 0 for none. */
-export function mendWord(words: Uint16Array, start: number): void {
+/** Fills `mended` with the longest word that starts here and ends by `limit`, if there is one. */
+export function mendWord(words: Uint16Array, start: number, limit: number): boolean {
   trie = words
   wordStart = start
   mended.signals = 0
   mended.end = start
+  mayHaveEnding = false
   follow(TRIE_ROOT, start, start, 0, 0)
+  if (mayHaveEnding) {
+    mended.end = endOfSpelling(mended.end, chars[mended.end - 2], LONGEST_ENDING)
+  }
+
+  // In "a.b.o.u.t" the dots show where the word ends, so no part of it is a word of its own.
+  const joiner = chars[start + 1]
+  if (joiner !== Char.Space && IS_JOINER[joiner] === 1) {
+    const end = endOfSpelling(start + 1, joiner, LONGEST_WORD)
+    if (end > mended.end && end - start > SHORTEST_PART) {
+      mended.signals = 0
+      mended.end = end
+      mended.isDisguised = false
+    }
+  }
+  return mended.end > start && mended.end <= limit
 }
 
 /** The signals of exactly this stretch as a word, or 0. */
@@ -86,15 +104,14 @@ function follow(
     const stem = trie[node + TrieRow.Stem]
     const whole = trie[node + TrieRow.Whole]
     const isSpelledOut = (repairs & (Repair.Joined | Repair.LongPiece)) === Repair.Joined
-    if (whole !== stemBeforePiece) {
-      offer(
-        whole,
-        isSpelledOut && stem !== 0 ? endOfSpelling(at) : at,
-        pieceStart,
-        repairs
-      )
+    if (whole !== stemBeforePiece && offer(whole, at, pieceStart, repairs)) {
+      mayHaveEnding = isSpelledOut && stem !== 0
     }
-    if (IS_JOINER[char] === 0) return
+    if (
+      IS_JOINER[char] === 0 ||
+      (isSpelledOut && char === Char.Space && chars[at - 2] !== char)
+    )
+      return
     repairs |= char <= Char.Space ? Repair.Joined | Repair.JoinedOverSpace : Repair.Joined
     // "U. S. P. S." has two characters between its letters.
     if (char > Char.Space && chars[at + 1] === Char.Space && at === pieceStart + 1) {
@@ -145,34 +162,39 @@ function startsNewPart(at: number): boolean {
   return at - wordStart > 1 && endOfRun(at, IS_DIGIT) - at >= SHORTEST_GLUED_NUMBER
 }
 
-/** Takes the "e d" of "s u s p e n d e d", unless the spacing runs on into other words. */
-function endOfSpelling(stemEnd: number): number {
-  const joiner = chars[stemEnd - 2]
-  let end = stemEnd
+/** Takes the "e d" of "s u s p e n d e d", unless the spacing runs on past `most` letters. */
+function endOfSpelling(start: number, joiner: number, most: number): number {
+  let end = start
   while (
     chars[end] === joiner &&
     IS_WORD_CHAR[chars[end + 1]] === 1 &&
     IS_WORD_CHAR[chars[end + 2]] === 0
   ) {
     end += 2
-    if (end - stemEnd > LONGEST_ENDING * 2) return stemEnd
+    if (end - start > most * 2) return start
   }
   return end
 }
 
-function offer(signals: number, end: number, lastPiece: number, repairs: number): void {
-  if (signals === 0 || end <= mended.end) return
+function offer(
+  signals: number,
+  end: number,
+  lastPiece: number,
+  repairs: number
+): boolean {
+  if (signals === 0 || end <= mended.end) return false
   const isSpelledOut = (repairs & (Repair.Joined | Repair.LongPiece)) === Repair.Joined
   if (!isSpelledOut && (repairs & Repair.JoinedOverSpace) !== 0) {
     // "con firma" is two words, where "con firmar" may not be; only a fragment tells.
     const firstEnd = endOfRun(wordStart, IS_WORD_CHAR)
     const isTwoWords =
       wordAt(trie, lastPiece, end) !== 0 && wordAt(trie, wordStart, firstEnd) !== 0
-    if (isTwoWords || end - wordStart <= SHORTEST_SPLIT_WORD) return
+    if (isTwoWords || end - wordStart <= SHORTEST_SPLIT_WORD) return false
   }
   mended.signals = signals
   mended.end = end
   mended.isDisguised = isSpelledOut
     ? end - wordStart >= SHORTEST_PART * 2 - 1
     : (repairs & Repair.Substituted) !== 0 && end - wordStart >= SHORTEST_PART
+  return true
 }

@@ -9,11 +9,11 @@ rule callback.urgent 0.45 fixed urgency
 # Families of lures share weight, so that a rare wording is not left too light
 rule strong-lure.call 0 wording
   all @strong-lure, @callback
-rule strong-lure.brand-call 0.12 wording
+rule strong-lure.brand-call 0 wording
   all @strong-lure, @callback, @organisation
 rule account-lure.call 0 bank accountProblem
   all @account-lure, @callback
-rule account-lure.brand-call 0.1 bank accountProblem
+rule account-lure.brand-call 0.09 bank accountProblem
   all @account-lure, @callback, @organisation
 rule delivery-lure.call 0 delivery deliveryProblem
   all @delivery-lure, @callback
@@ -21,40 +21,38 @@ rule delivery-lure.brand-call 0 delivery deliveryProblem
   all @delivery-lure, @callback, @organisation
 rule official-lure.call 0 payment authority
   all @official-lure, @callback
-rule official-lure.brand-call 0.42 payment authority
+rule official-lure.brand-call 0.22 payment authority
   all @official-lure, @callback, @organisation
-rule offer-lure.call 0.21 prize
+rule offer-lure.call 0 prize
   all @offer-lure, @callback
-rule offer-lure.brand-call 0.35 prize
+rule offer-lure.brand-call 0 prize
   all @offer-lure, @callback, @organisation
 
-rule disguised-word.call 0.44 min=0.2 disguise
-  all <disguised-word>, @callback
 
 # Names an organisation, and gives a number that is not one of its own
 rule bank-brand.call 0 max=0.35 callbackNumberPattern bank callback
   all @bank-brand, @callback
-rule shop-brand.call 0.12 max=0.35 callbackNumberPattern callback
+rule shop-brand.call 0 max=0.35 callbackNumberPattern callback
   all @shop-brand, @callback
-rule courier-brand.call 0.35 max=0.35 callbackNumberPattern delivery callback
+rule courier-brand.call 0.2 max=0.35 callbackNumberPattern delivery callback
   all @courier-brand, @callback
 rule official-brand.call 0 max=0.35 callbackNumberPattern payment callback
   all @official-brand, @callback
-rule service-brand.call 0.1 max=0.35 callbackNumberPattern payment callback
+rule service-brand.call 0 max=0.35 callbackNumberPattern payment callback
   all @service-brand, @callback
 
 # The fake invoice: a charge, and a line to call to undo it
 rule fake-invoice.call 0 payment unknownCharge
   all @auto-renewed | @charged | @dear-item, @cancel-charge | @refund-line | @not-you, @callback
-rule shop-not-you.call 0 payment unknownCharge
+rule shop-not-you.call 0.27 payment unknownCharge
   all @not-you | @cancel-charge, @shop-brand, @callback
-rule fake-shop-invoice.call 0.27 payment unknownCharge
+rule fake-shop-invoice.call 0.13 payment unknownCharge
   all @money, @shop-brand, @callback
 rule cut-off-today.call 0 payment debt
   all @cut-off, @within-the-hour | @hurry | @pay-demand, @callback
-rule pay-or-else.call 0.54 payment debt
+rule pay-or-else.call 0.46 payment debt
   all @arrest-threat | @penalty-threat, @owed | @pay-demand | @fine-owed | @toll-owed, @callback
-rule locked-and-restore.call 0.63 bank accountProblem
+rule locked-and-restore.call 0.77 bank accountProblem
   all @account-locked, @restore-access | @verify-details | @hurry, @callback
-rule prize-to-claim.call 0.34 prize
+rule prize-to-claim.call 0.69 prize
   all @won | @gift | @money-waiting | @benefit-offer, @claim, @callback

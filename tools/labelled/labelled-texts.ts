@@ -43,5 +43,5 @@ function readLabelledFile(file: string): LabelledText[] {
 }
 
 export function isJunked(filter: Filter, { text, sender }: LabelledText): boolean {
-  return filter.judge(text, sender).action === "junk"
+  return filter.decide(text, sender).action === "junk"
 }
