@@ -32,6 +32,15 @@ it("gives each cause once, and joins marks that touch", () => {
   })
 })
 
+it.each([
+  ["unknownLink wording imitatedName oddLink debt", "imitatedName debt"],
+  ["wording unknownLink", "wording unknownLink"],
+])("of %s says only %s", (found, said) => {
+  const reasons = found.split(" ").map((cause) => reason(cause))
+  const { findings } = explainVerdict("Hi", { action: "junk", reasons })
+  expect(findings.map(({ cause }) => cause).join(" ")).toBe(said)
+})
+
 it("tells an allowed text with reasons from one with none", () => {
   const outcome = (reasons) => explainVerdict("Hi", { action: "allow", reasons }).outcome
   expect([outcome([reason("urgency")]), outcome([])]).toEqual(["signs", "none"])

@@ -3,11 +3,21 @@ import type { Cause, Span, Verdict } from "../engine/types"
 export interface Explanation {
   /** There is no "safe": a text that shows no sign may still be a scam. */
   outcome: "scam" | "signs" | "none"
-  /** One for each cause, heaviest first, with a few of the words behind it. */
+  /** Each cause once, heaviest first, with a few of the words behind it. */
   findings: { cause: Cause; quotes: string[] }[]
   /** The text, cut where the marks start and end. */
   pieces: { text: string; marked: boolean }[]
 }
+
+/** From the most telling to the least. One link often draws several of them. */
+const LINK_CAUSES: Cause[] = [
+  "listedDomain",
+  "imitatedName",
+  "foreignLink",
+  "hiddenLink",
+  "oddLink",
+  "unknownLink",
+]
 
 const MAX_QUOTES = 3
 const MAX_QUOTE_LENGTH = 80
@@ -49,18 +59,26 @@ function pieces(text: string, spans: Span[]) {
     .filter((piece) => piece.text)
 }
 
+/** One line about links, and "common words" only when there is little else to say. */
+function worthSaying(causes: Cause[]) {
+  const linkCause = LINK_CAUSES.find((cause) => causes.includes(cause))
+  const distinct = causes.filter(
+    (cause) => cause === linkCause || !LINK_CAUSES.includes(cause)
+  )
+  return distinct.filter((cause) => cause !== "wording" || distinct.length <= 2)
+}
+
 export function explainVerdict(text: string, { action, reasons }: Verdict): Explanation {
-  const spansByCause = new Map<Cause, Span[]>()
-  for (const { cause, spans } of reasons) {
-    spansByCause.set(cause, [...(spansByCause.get(cause) ?? []), ...spans])
-  }
+  const causes = worthSaying([...new Set(reasons.map(({ cause }) => cause))])
+  const spansOf = (cause: Cause) =>
+    reasons.flatMap((reason) => (reason.cause === cause ? reason.spans : []))
   const allowedOutcome = reasons.length > 0 ? "signs" : "none"
   return {
     outcome: action === "junk" ? "scam" : allowedOutcome,
-    findings: [...spansByCause].map(([cause, spans]) => ({
-      cause,
-      quotes: quotes(text, spans),
-    })),
-    pieces: pieces(text, [...spansByCause.values()].flat()),
+    findings: causes.map((cause) => ({ cause, quotes: quotes(text, spansOf(cause)) })),
+    pieces: pieces(
+      text,
+      reasons.flatMap(({ spans }) => spans)
+    ),
   }
 }

@@ -3,9 +3,8 @@ import LifeBuoy from "lucide-react-native/icons/life-buoy"
 import MessageSquareText from "lucide-react-native/icons/message-square-text"
 import UserPlus from "lucide-react-native/icons/user-plus"
 import { useTranslation } from "react-i18next"
-import { StyleSheet, View } from "react-native"
 import { LatestAlertCard } from "../../components/alerts/LatestAlertCard"
-import { PlanBadge } from "../../components/family/PlanBadge"
+import { PlanHeading } from "../../components/family/PlanHeading"
 import { FilteredTextsLink } from "../../components/home/FilteredTextsLink"
 import { GuideButton } from "../../components/home/GuideButton"
 import { StatusCard } from "../../components/home/StatusCard"
@@ -13,8 +12,6 @@ import { StorageProblem } from "../../components/shell/StorageProblem"
 import { Group } from "../../components/ui/Group"
 import { LinkRow } from "../../components/ui/LinkRow"
 import { Screen } from "../../components/ui/Screen"
-import { Text } from "../../components/ui/Text"
-import { SPACE } from "../../constants/tokens"
 import { useContacts } from "../../hooks/use-contacts"
 import { useLayout } from "../../hooks/use-layout"
 
@@ -27,12 +24,7 @@ export default function HomeScreen() {
 
   return (
     <Screen tab>
-      <View style={styles.heading}>
-        <Text variant="title">{t("tabs.home")}</Text>
-        <View>
-          <PlanBadge />
-        </View>
-      </View>
+      <PlanHeading title={t("tabs.home")} />
       <Group>
         {guideFirst && <GuideButton />}
         <StorageProblem />
@@ -63,13 +55,3 @@ export default function HomeScreen() {
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  heading: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    gap: SPACE.sm,
-  },
-})

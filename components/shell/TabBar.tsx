@@ -3,7 +3,7 @@ import House from "lucide-react-native/icons/house"
 import Settings from "lucide-react-native/icons/settings"
 import Users from "lucide-react-native/icons/users"
 import { useTranslation } from "react-i18next"
-import { StyleSheet, View } from "react-native"
+import { Platform, StyleSheet, View } from "react-native"
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from "../../constants/tokens"
 import { useColors } from "../../hooks/use-colors"
 import { Icon } from "../ui/Icon"
@@ -18,6 +18,9 @@ const TABS = [
 
 /** The largest at which "Settings" fits a third of a 320 pt screen. */
 const MAX_LABEL_SIZE = 24
+
+// VoiceOver has no tab trait, and would not say that a "tab" can be tapped.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab"
 
 /** Our own bar: the stock one has a fixed height and 10 pt labels. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -39,7 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Touchable
               key={route}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={selected}
               onPress={() => navigation.navigate(route)}
               style={styles.tab}

@@ -1,15 +1,20 @@
 import { StyleSheet, View } from "react-native"
 import { SPACE } from "../../constants/tokens"
+import { useLayout } from "../../hooks/use-layout"
 import { Text } from "./Text"
 
 export function Bullet({ text, note }: { text: string; note?: string }) {
+  // An indent would leave large text too little room for a long word.
+  const { largeText } = useLayout()
   return (
     <View style={styles.row}>
-      <Text variant="label" color="accent" aria-hidden style={styles.dot}>
-        •
-      </Text>
+      {!largeText && (
+        <Text variant="label" color="accent" aria-hidden style={styles.dot}>
+          •
+        </Text>
+      )}
       <View style={styles.words}>
-        <Text>{text}</Text>
+        <Text>{largeText ? `• ${text}` : text}</Text>
         {note ? (
           <Text variant="small" color="muted">
             {note}
