@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router"
-import { useEffect, useState } from "react"
+import { useEffect, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
+import type { TextInput } from "react-native"
 import { CodeScanner } from "../components/family/CodeScanner"
 import { Button } from "../components/ui/Button"
 import { Field } from "../components/ui/Field"
@@ -15,12 +16,19 @@ export default function JoinScreen() {
   const { t } = useTranslation("family")
   const router = useRouter()
   const form = useJoinForm()
-  const nicknameError = useProblemMessage(form.nicknameError)
+  const { error, faultyField } = form
+  const message = useProblemMessage(error)
+  const codeInput = useRef<TextInput>(null)
   const [scanned, setScanned] = useState<string | null>(null)
 
   useEffect(() => {
     if (form.joined) router.dismissTo("/")
   }, [form.joined, router])
+
+  // With large text the code is a screen above the button, so its error must come into view.
+  useEffect(() => {
+    if (faultyField === "code") codeInput.current?.focus()
+  }, [faultyField])
 
   return (
     <Screen title={t("join.title")}>
@@ -30,16 +38,17 @@ export default function JoinScreen() {
           form.change({ code })
         }}
       />
-      {scanned === form.code && !form.joinError && (
+      {scanned === form.code && !error && (
         <Notice tone="success" message={t("join.scanned")} />
       )}
       <Field
         label={t("code.title")}
         hint={t("join.codeHint")}
+        ref={codeInput}
+        error={faultyField === "code" ? message : null}
         value={form.code}
         onChangeText={(code) => form.change({ code })}
         onSubmitEditing={form.submit}
-        aria-invalid={Boolean(form.joinError)}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
@@ -50,7 +59,7 @@ export default function JoinScreen() {
       <Field
         label={t("join.nickname")}
         hint={t("join.nicknameHint")}
-        error={nicknameError}
+        error={faultyField === "nickname" ? message : null}
         value={form.nickname}
         onChangeText={(nickname) => form.change({ nickname })}
         onSubmitEditing={form.submit}
@@ -59,7 +68,7 @@ export default function JoinScreen() {
         selectTextOnFocus
         returnKeyType="join"
       />
-      <ProblemNotice error={form.joinError} />
+      <ProblemNotice error={faultyField ? null : error} />
       <Button label={t("join.action")} busy={form.busy} onPress={form.submit} />
       <LeaveGuard active={form.code !== "" && !form.joined} />
     </Screen>

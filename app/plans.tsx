@@ -33,12 +33,6 @@ export default function PlansScreen() {
     <Screen title={t("plans.title")}>
       {isLocal && <Notice message={t("plans.noCharge")} />}
 
-      <Card title={t("plan.free")}>
-        {state?.plan === "free" && yours}
-        <Text color="muted">{t("plans.freeForever")}</Text>
-        <Benefits plan="free" />
-      </Card>
-
       <Card title={t("plan.family")}>
         {state?.plan === "family" && yours}
         {state?.plan === "family" && <PlanTerm state={state} />}
@@ -50,10 +44,17 @@ export default function PlansScreen() {
             products={products.data}
             paidPeriod={state?.role && !state.inGrace ? state.period : null}
             busy={order.isPending && !isRestore}
+            error={isRestore ? null : order.error}
             onBuy={place}
           />
         )}
-        <ProblemNotice error={products.error ?? (isRestore ? null : order.error)} />
+        <ProblemNotice error={products.error} />
+      </Card>
+
+      <Card title={t("plan.free")}>
+        {state?.plan === "free" && yours}
+        <Text color="muted">{t("plans.freeForever")}</Text>
+        <Benefits plan="free" />
       </Card>
 
       <Button

@@ -20,7 +20,7 @@ export function useAlertNotifications() {
   })
   return {
     on: alertsEnabled && permitted !== false,
-    refused: alertsEnabled && permitted === false && !change.isPending,
+    refused: change.isSuccess && change.variables && permitted === false,
     set: change.mutate,
     error: change.error,
     openSettings: openSystemSettings,

@@ -1,8 +1,10 @@
 import { useQuery } from "@tanstack/react-query"
+import { useEffect, useEffectEvent } from "react"
 import type { ProductId } from "../contract"
 import { billing, BILLING_IS_LOCAL } from "../services/billing"
 import { buyPlan, restorePlan } from "../services/plan/purchases"
 import { queryClient } from "./query-client"
+import { usePlan } from "./use-plan"
 import { useTask } from "./use-task"
 
 export function useBilling() {
@@ -14,5 +16,10 @@ export function useBilling() {
   const order = useTask((wanted: ProductId | "restore") =>
     wanted === "restore" ? restorePlan() : buyPlan(wanted)
   )
+  // "Payment pending" must not stay on show once the plan has come by another way.
+  const paidUntil = usePlan().data?.expiresAt
+  const forgetError = useEffectEvent(() => order.isError && order.reset())
+  useEffect(() => void forgetError(), [paidUntil])
+
   return { products, order, isLocal: BILLING_IS_LOCAL }
 }

@@ -2,8 +2,14 @@ import { useState } from "react"
 import { nicknameSchema, normalizeShareCode, shareCodeSchema } from "../contract"
 import { deviceModel } from "../services/device-model"
 import { joinFamily } from "../services/plan/family"
-import { isProblem, Problem } from "../types/problem"
+import { Problem, problemKind, type ProblemKind } from "../types/problem"
 import { useTask } from "./use-task"
+
+const FIELD_OF: Partial<Record<ProblemKind, "code" | "nickname">> = {
+  codeNotValid: "code",
+  ownCode: "code",
+  nicknameNotValid: "nickname",
+}
 
 /** A slip that the phone can see costs no request, and none of the few tries allowed. */
 async function checkAndJoin(typed: { code: string; nickname: string }) {
@@ -17,7 +23,7 @@ async function checkAndJoin(typed: { code: string; nickname: string }) {
 export function useJoinForm() {
   const [typed, setTyped] = useState({ code: "", nickname: deviceModel() })
   const { mutate, reset, error, isPending, isSuccess } = useTask(checkAndJoin)
-  const isAboutName = isProblem(error, "nicknameNotValid")
+  const faultyField = error && FIELD_OF[problemKind(error)]
   return {
     ...typed,
     change(changes: Partial<typeof typed>) {
@@ -29,7 +35,7 @@ export function useJoinForm() {
     },
     busy: isPending,
     joined: isSuccess,
-    nicknameError: isAboutName ? error : null,
-    joinError: isAboutName ? null : error,
+    error,
+    faultyField,
   }
 }

@@ -16,7 +16,11 @@ export interface Entitlement {
 
 /** The plan as it stands now, by the entitlement and the phone's clock. */
 export type PlanState =
-  | { plan: "free"; role: null; lapsed: boolean }
+  | {
+      plan: "free"
+      role: null
+      /** Of a plan that has lapsed. */ expiresAt: string | null
+    }
   | {
       plan: "family"
       role: "holder" | "member"

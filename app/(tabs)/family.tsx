@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next"
 import { FamilyPitch } from "../../components/family/FamilyPitch"
 import { HolderView } from "../../components/family/HolderView"
 import { MemberView } from "../../components/family/MemberView"
-import { PlanBadge } from "../../components/family/PlanBadge"
+import { PlanHeading } from "../../components/family/PlanHeading"
 import { PlanTerm } from "../../components/family/PlanTerm"
 import { Group } from "../../components/ui/Group"
 import { Notice } from "../../components/ui/Notice"
@@ -15,13 +15,13 @@ export default function FamilyScreen() {
   const { data: state, error } = usePlan()
   return (
     // The key scrolls back to the top when the screen changes to another view.
-    <Screen key={state?.role} tab title={t("title")}>
+    <Screen key={state?.role} tab>
       <Group gap="sm">
-        <PlanBadge />
+        <PlanHeading title={t("title")} />
         {state?.plan === "family" && <PlanTerm state={state} />}
       </Group>
       <ProblemNotice error={error} />
-      {state?.plan === "free" && state.lapsed && <Notice message={t("plan.lapsed")} />}
+      {state?.plan === "free" && state.expiresAt && <Notice message={t("plan.lapsed")} />}
       {state?.plan === "free" && <FamilyPitch />}
       {state?.role === "holder" && <HolderView state={state} />}
       {state?.role === "member" && <MemberView />}

@@ -4,7 +4,7 @@ import QRCode from "react-native-qrcode-svg"
 import { MAX_FONT_SIZE, PALETTE, RADIUS, SPACE } from "../../constants/tokens"
 import { Text } from "../ui/Text"
 
-const QR_SIZE = 200
+const QR_SIZE = 232
 /** Scanners need dark on light, so the QR keeps the light theme's colours. */
 const { text: INK, onFill: PAPER } = PALETTE.light
 

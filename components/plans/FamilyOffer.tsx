@@ -4,6 +4,7 @@ import type { Period, ProductId } from "../../contract"
 import type { Product } from "../../types/billing"
 import { Button } from "../ui/Button"
 import { Choice } from "../ui/Choice"
+import { ProblemNotice } from "../ui/ProblemNotice"
 import { Text } from "../ui/Text"
 
 interface Props {
@@ -11,10 +12,11 @@ interface Props {
   /** The period that this phone is paying for now. */
   paidPeriod: Period | null
   busy: boolean
+  error: Error | null
   onBuy: (productId: ProductId) => void
 }
 
-export function FamilyOffer({ products, paidPeriod, busy, onBuy }: Props) {
+export function FamilyOffer({ products, paidPeriod, busy, error, onBuy }: Props) {
   const { t } = useTranslation("family")
   const [picked, setPicked] = useState<Period | null>(null)
   const period = picked ?? paidPeriod ?? "yearly"
@@ -29,8 +31,8 @@ export function FamilyOffer({ products, paidPeriod, busy, onBuy }: Props) {
         onChange={setPicked}
         options={products.map(({ period, price }) => ({
           value: period,
-          label: t(`plans.${period}.name`),
-          hint: t(`plans.${period}.price`, { price }),
+          hint: t(`plans.${period}.name`),
+          label: t(`plans.${period}.price`, { price }),
         }))}
       />
       {product.period !== paidPeriod && (
@@ -40,6 +42,7 @@ export function FamilyOffer({ products, paidPeriod, busy, onBuy }: Props) {
           onPress={() => onBuy(product.id)}
         />
       )}
+      <ProblemNotice error={error} />
       <Text variant="small" color="muted">
         {t(`plans.${product.period}.renewal`, { price })} {t("plans.howToCancel")}
       </Text>

@@ -5,13 +5,13 @@ import { usePlan } from "../../hooks/use-plan"
 import { useStoredRules } from "../../hooks/use-rule-status"
 import { useSaveSettings, useSettings } from "../../hooks/use-settings"
 import { Card } from "../ui/Card"
-import { Notice } from "../ui/Notice"
+import { SaveFailure } from "../ui/SaveFailure"
 import { SwitchRow } from "../ui/SwitchRow"
 import { Text } from "../ui/Text"
 import { UpdateRulesButton } from "./UpdateRulesButton"
 
 export function UpdateSettings() {
-  const { t } = useTranslation(["family", "translation"])
+  const { t } = useTranslation("family")
   const formatDate = useFormatDate()
   const plan = usePlan().data?.plan ?? "free"
   const rules = useStoredRules()
@@ -34,9 +34,7 @@ export function UpdateSettings() {
         value={wifiOnly}
         onChange={(wifiOnly) => save.run({ wifiOnly })}
       />
-      {save.failed && (
-        <Notice tone="danger" message={t("translation:common.saveFailed")} />
-      )}
+      <SaveFailure visible={save.failed} />
       <UpdateRulesButton />
     </Card>
   )

@@ -10,7 +10,7 @@ export async function readPlanState(): Promise<PlanState> {
     !entitlement?.expiresAt ||
     !entitlement.period
   ) {
-    return { plan: "free", role: null, lapsed: Boolean(entitlement?.expiresAt) }
+    return { plan: "free", role: null, expiresAt: entitlement?.expiresAt ?? null }
   }
   const { source, period, expiresAt, familyCode } = entitlement
   return {

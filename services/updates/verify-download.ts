@@ -1,5 +1,5 @@
 import { MAX_RULE_FILE_BYTES, type Manifest } from "../../contract"
-import { failedKnownTexts, openFilter, RuleFileError } from "../../engine"
+import { failedKnownTexts, openFilter } from "../../engine"
 import { Problem } from "../../types/problem"
 import { unpack } from "./unpack"
 
@@ -23,7 +23,6 @@ export async function verifyDownload(
     if (misjudged.length > 0) throw new Error(`It misjudges "${misjudged[0]}"`)
     return { bytes, ruleCount }
   } catch (error) {
-    const tooNew = error instanceof RuleFileError && error.problem === "unknown-format"
-    throw new Problem(tooNew ? "needsAppUpdate" : "rulesRefused", error)
+    throw new Problem("rulesRefused", error)
   }
 }

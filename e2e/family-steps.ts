@@ -1,0 +1,85 @@
+import assert from "node:assert/strict"
+import { randomUUID } from "node:crypto"
+import { INSTALL_ID_HEADER } from "../contract"
+import en from "../locales/en/family.json"
+import es from "../locales/es/family.json"
+import type { Phone } from "./harness/phone"
+import { row } from "./tour"
+
+export const FAMILY_WORDS = { en, es }
+export const OFFLINE = "You're offline; try again later."
+
+export async function openPlans(phone: Phone) {
+  await phone.tap("Settings")
+  await phone.tap(row("Plans"))
+}
+
+/** From any tab. Ends on Family. */
+export async function buy(phone: Phone, period: "monthly" | "yearly") {
+  await openPlans(phone)
+  await phone.tap(new RegExp(`${en.plans[period].name}$`))
+  await phone.tap(en.plans[period].buy)
+  await phone.sees("Members")
+}
+
+export async function shownCode(phone: Phone) {
+  const text = await phone.page
+    .getByRole("img", { name: /^(Share code|Código)/ })
+    .innerText()
+  return text.replace(/\s/g, "")
+}
+
+export async function createCode(phone: Phone) {
+  await phone.tap("Create share code")
+  return shownCode(phone)
+}
+
+export async function openJoin(phone: Phone) {
+  await phone.tap("Family")
+  await phone.tap(row("Join with a code"))
+}
+
+export async function typeCode(phone: Phone, code: string, nickname: string) {
+  await phone.type("Share code", code)
+  await phone.type("Your name", nickname)
+  await phone.tap("Join")
+}
+
+/** From any tab. Ends on Home. */
+export async function join(phone: Phone, code: string, nickname: string) {
+  await openJoin(phone)
+  await typeCode(phone, code, nickname)
+  await phone.sees("Protected")
+  await phone.sees("Family plan")
+}
+
+/** For a member whose own screen the flow does not look at. */
+export async function joinByApi({ origin }: Phone, code: string, nickname: string) {
+  const response = await fetch(`${origin}/family/join`, {
+    method: "POST",
+    headers: { [INSTALL_ID_HEADER]: randomUUID(), "content-type": "application/json" },
+    body: JSON.stringify({ code, nickname }),
+  })
+  if (!response.ok) throw new Error(`The join got ${response.status}`)
+}
+
+/** The call labels as the preview's stand-in for the app group holds them. */
+function labelWording({ page }: Phone): Promise<string | null> {
+  return page.evaluate(async () => {
+    const result = (request: IDBRequest) =>
+      new Promise<any>((resolve) => (request.onsuccess = () => resolve(request.result)))
+    const database = await result(indexedDB.open("rule-files"))
+    const files = database.transaction("files").objectStore("files")
+    const active = JSON.parse(
+      new TextDecoder().decode(await result(files.get("active.json")))
+    )
+    return active.callLabels?.wording ?? null
+  })
+}
+
+export async function labelsBecome(phone: Phone, wording: string | null) {
+  for (let tries = 0; tries < 300 && (await labelWording(phone)) !== wording; tries++) {
+    await phone.page.waitForTimeout(100)
+  }
+  assert.equal(await labelWording(phone), wording)
+}

@@ -1,0 +1,93 @@
+import { randomUUID as mockRandomUUID } from "node:crypto"
+import { memoryPlatform } from "../rule-files/test-utils/memory-platform"
+
+jest.mock("expo-crypto", () => ({ randomUUID: mockRandomUUID }))
+jest.mock("../keychain", () => {
+  const values = new Map()
+  return {
+    keychain: {
+      read: async (key) => values.get(key) ?? null,
+      write: async (key, value) => void values.set(key, value),
+      remove: async (key) => void values.delete(key),
+    },
+  }
+})
+jest.mock("expo-notifications", () => {
+  const scheduled = new Map()
+  return {
+    scheduled,
+    SchedulableTriggerInputTypes: { CALENDAR: "calendar" },
+    setNotificationHandler() {},
+    scheduleNotificationAsync: async (request) =>
+      void scheduled.set(request.identifier, request),
+    cancelScheduledNotificationAsync: async (id) => void scheduled.delete(id),
+  }
+})
+
+export const SETTINGS = { wifiOnly: false, alertsEnabled: true }
+
+/** The app's real services, with a database, keychain and rule folder of their own. */
+export function newPhone() {
+  jest.resetModules()
+  const platform = memoryPlatform()
+  jest.doMock("../rule-files/platform", () => ({ platform }))
+  const { ruleFiles } = require("../rule-files")
+  const { withDatabase } = require("../database/connection")
+  const { refreshInBackground } = require("../background-refresh")
+  const { updateRules } = require("../updates/update-rules")
+  const { scheduled } = require("expo-notifications")
+  const netInfo = require("@react-native-community/netinfo")
+
+  return {
+    ...require("../alerts/alert-records"),
+    ...require("../alerts/fetch-alerts"),
+    ...require("../alerts/reminder"),
+    ...require("../billing/local-billing"),
+    ...require("../call-labels/label-status"),
+    ...require("../call-labels/sync-call-labels"),
+    ...require("../i18n"),
+    ...require("../plan/entitlement"),
+    ...require("../plan/entitlement-records"),
+    ...require("../plan/family"),
+    ...require("../plan/plan-state"),
+    ...require("../plan/purchases"),
+    ...require("../secrets"),
+    ...require("../updates/rule-status"),
+    ...require("../updates/update-records"),
+    platform,
+    netInfo,
+    callDirectory: require("../../modules/call-directory").default,
+    deviceInfo: require("react-native-device-info"),
+
+    launch: () => refreshInBackground(SETTINGS),
+    update: (options = {}) => updateRules({ wifiOnly: false, ...options }),
+    filter: async () => (await ruleFiles.load()).filter,
+    notifications: () => [...scheduled.values()],
+    query: (sql) => withDatabase((database) => database.getAllAsync(sql)),
+    activeFiles: () =>
+      JSON.parse(Buffer.from(platform.files.get("active.json")).toString()),
+    connectBy: (type) =>
+      netInfo.fetch.mockResolvedValue({ type, isConnected: type !== "none" }),
+  }
+}
+
+/** Sets the clock of every phone and server, and leaves timers running. */
+export function setClock(time) {
+  jest.useFakeTimers({
+    now: new Date(time),
+    doNotFake: [
+      "hrtime",
+      "nextTick",
+      "performance",
+      "queueMicrotask",
+      "setImmediate",
+      "clearImmediate",
+      "setInterval",
+      "clearInterval",
+      "setTimeout",
+      "clearTimeout",
+    ],
+  })
+}
+
+afterEach(() => jest.useRealTimers())
