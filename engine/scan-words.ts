@@ -35,6 +35,7 @@ export function scanWords(
     if (isNumber && readNumber(tables, at, limit)) {
       signals.addToken(found.start, found.end, wordAt(words, at, found.end))
       signals.note(found.trait)
+      if (found.kind !== undefined) signals.note(found.kind)
       at = found.end - 1
       continue
     }

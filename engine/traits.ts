@@ -12,6 +12,10 @@ export enum Trait {
   Phone,
   PossiblePhone,
   OwnPhone,
+  TollFreePhone,
+  MobilePhone,
+  PremiumPhone,
+  ForeignPhone,
 
   ListedLink,
   KnownLink,

@@ -130,7 +130,7 @@ function notePath(tables: Tables, signals: Signals, link: Link): void {
   for (let part = start; part < end; part++) {
     const partEnd = endOfRun(part, IS_WORD_CHAR)
     if (isCode(part, partEnd)) hasCode = true
-    else if (partEnd > part + 1) {
+    else if (IS_LETTER[chars[part]] === 1) {
       if (chars[part - 1] === Char.Dot && isRiskyFile(part)) signals.note(Trait.FilePath)
       findLinkWords(tables.linkWords, part, partEnd)
       if ((linkWords.kinds & LinkWord.Name) !== 0) signals.note(Trait.NameInPath)

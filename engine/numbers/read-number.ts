@@ -12,6 +12,7 @@ import {
 } from "../text/characters"
 import { charBefore, chars, endOfRun } from "../text/fold"
 import { Trait } from "../traits"
+import { phoneKind } from "./phone-kind"
 import { MOST_DIGITS, Shape, shapeOf, type DigitGroups } from "./phone-shapes"
 
 /** "8OO-555-Ol42" is dialled all the same. */
@@ -23,7 +24,12 @@ const IS_TIGHT = charSet("-.,:/")
 const LONGEST_SEPARATOR = 3
 const SHORTEST_GLUED_WORD = 3
 
-export const found = { trait: Trait.Digits, start: 0, end: 0 }
+export const found = {
+  trait: Trait.Digits,
+  kind: undefined as Trait | undefined,
+  start: 0,
+  end: 0,
+}
 
 const number: DigitGroups = {
   digits: new Uint8Array(MOST_DIGITS),
@@ -59,6 +65,7 @@ export function readNumber(tables: Tables, start: number, limit: number): boolea
   const isAmount = isPriced || hasCents || chars[signAfter] === Char.Currency
 
   found.trait = isAmount ? Trait.Amount : Trait.Digits
+  found.kind = undefined
   found.start = isPriced ? signAt - 1 : start
   found.end = end
   return true
@@ -104,6 +111,9 @@ function readPhone(tables: Tables, start: number, limit: number): boolean {
   const isOwn = (key.setTo(digits, first, bestCount).facts(tables) & Fact.OwnPhone) !== 0
 
   found.trait = isOwn ? Trait.OwnPhone : isSure ? Trait.Phone : Trait.PossiblePhone
+  found.kind = isOwn
+    ? undefined
+    : phoneKind(digits, first, bestCount, number.hasPlus || first > 0)
   found.start = number.hasPlus ? plusEnd - 1 : opening
   return true
 }

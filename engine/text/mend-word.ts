@@ -185,11 +185,9 @@ function offer(
   if (signals === 0 || end <= mended.end) return false
   const isSpelledOut = (repairs & (Repair.Joined | Repair.LongPiece)) === Repair.Joined
   if (!isSpelledOut && (repairs & Repair.JoinedOverSpace) !== 0) {
-    // "con firma" is two words, where "con firmar" may not be; only a fragment tells.
-    const firstEnd = endOfRun(wordStart, IS_WORD_CHAR)
-    const isTwoWords =
-      wordAt(trie, lastPiece, end) !== 0 && wordAt(trie, wordStart, firstEnd) !== 0
-    if (isTwoWords || end - wordStart <= SHORTEST_SPLIT_WORD) return false
+    // "ac count" is one word, but "con firma" and "lot to" end in a word of their own.
+    if (end - wordStart <= SHORTEST_SPLIT_WORD || wordAt(trie, lastPiece, end) !== 0)
+      return false
   }
   mended.signals = signals
   mended.end = end

@@ -6,16 +6,17 @@ list account
   mailbox | storage | netbanking | app | services
 
 list locked
-  lock | locked | locks | block | blocked | blocking | suspend* | suspension | restrict* | disabl* | deactivat*
+  lock | locked | locks | block | blocked | blocking | suspend* | suspension | suspention | suspencion | lockout | restrict* | disabl* | deactivat*
   frozen | freeze | limited | limitation | terminat* | compromis* | flagged | flag | paused | barred | revoked
   on hold | a hold | hacked | breached | cloned | closure | deleted | deletion | inactive | dormant | blacklisted
 
 list account-locked
   @account ..6 @locked
-  @locked ..4 (account | accounts | acct | card | access | banking | profile | wallet | id)
+  (locked | blocked | suspend* | restrict* | disabl* | deactivat* | frozen | limited | terminat* | flagged | hold on) ..4 (account | accounts | acct | card | access | banking | profile | wallet | id)
   (temporar* | permanent*) ..1 @locked | locked out
-  (account | card | profile) ..4 (closed | at risk | under review | expired)
+  (account | card | profile) ..4 (closed | at risk | under review) | (account | id | password | profile) ..4 (expire | expired | expires)
   (limited | restricted) (what | your) | (transfer | payment | funds | deposit) ..5 (on hold | held | frozen | blocked)
+  (problem | issue) with your (account | card | profile | id)
 
 list lock-threat
   (avoid | prevent | risk | result in | lead to) ..4 (@locked | cancellation | interruption | loss | losing | closing)
@@ -24,7 +25,7 @@ list lock-threat
   (keep | continue) ..3 (account | using) ..3 (open | active | account | service*)
 
 list strange-activity
-  (unusual | suspicious | unfamiliar | unauthori* | unrecogni* | irregular | abnormal | fraudulent | strange | illegal | unknown | unverified) ..3 (activit* | transaction* | login* | log | logon | sign | signin | access | attempt* | charge* | payment* | purchase* | transfer* | device | withdrawal* | location | use | usage)
+  (unusual | suspicious | unfamiliar | unauthori* | unrecogni* | irregular | abnormal | fraudulent | strange | illegal | unknown | unverified | unapproved) ..3 (activit* | transaction* | login* | log | logon | sign | signin | access | attempt* | charge* | payment* | purchase* | transfer* | device | withdrawal* | location | use | usage)
   security (reason* | concern* | issue* | breach | risk | purposes | measure* | check) | for your (security | protection | safety)
   (someone | somebody) ..4 (tried | trying | attempt* | access* | logged | signed | used | using | changed)
   (detect* | notic* | identified) ..4 (problem | issue | error | fraud | activity)
@@ -37,8 +38,8 @@ list new-device
   (sim | number) ..2 (swap | port | transfer) | (recovery | reset | port) request
 
 list not-you
-  (if | was) ..3 (not | wasnt | isnt | werent | nt) ..2 (you | yours | u) | not (you | u)
-  (didnt | did not | did nt | dont | do not | havent | have not | never) ..1 (authori* | recogni* | request* | make | made | initiate* | place* | attempt* | approve* | order* | do this | perform* | add | purchase* | book* | buy | send | sign)
+  (not | wasnt | isnt | werent) (you | yours | u) | not ..2 by you | (was | is | be) nt you
+  (didnt | did not | did nt | dont | do not | havent | have not | never) ..1 (authori* | recogni* | request* | make | made | initiate* | place* | attempt* | approve* | order* | do this | perform* | purchase* | book* | buy | send | sign)
   if ..2 (unrecogni* | unauthori* | incorrect | fraud*) | was (this | it | that) you | not (authori* | recogni*)
   if you (do | did) not (please | contact | call | kindly) | (didnt | did not) do (this | it | that)
 
@@ -49,18 +50,18 @@ list cancel-charge
   to stop (this | it | payment | the) | cancel (request | at | via) | (prefer | wish | want) (not to | to cancel | to stop)
 
 list charged
-  (payment | purchase | charge | transaction | transfer | withdrawal | wire | order | debit | zelle) ..5 <amount>
+  (payment | purchase | charge | transaction | transfer | withdrawal | wire | order | debit | zelle | total) ..5 <amount>
   <amount> ..5 (charged | debited | deducted | withdrawn | billed | purchase | charge | transfer | transaction | attempted | pending | payment to)
   (charged | debited | billed | sent | spent | paid | bought | authorized | authorised) ..4 <amount>
   (withdrawal | transfer | payment | wire) ..6 (initiated | pending | requested | attempted | being | scheduled | processing | in progress)
   <amount> ..3 (withdrawn | taken | will be) | (deduction | booking | subscription) ..4 <amount>
 
 list verify-details
-  (verif* | confirm* | updat* | validat* | authenticat* | review | reconfirm | reverify | complete | provide | submit | enter | fill) ..3 (identity | details | detail | information | info | informations | credentials | account | accounts | billing | kyc | pan | yourself | ownership | records | data | wallet | document* | card)
+  (verif* | confirm* | updat* | validat* | authenticat* | review | reconfirm | reverify | complete | provide | submit | enter | fill | supply) ..3 (identity | details | detail | information | info | informations | credentials | account | accounts | billing | kyc | pan | yourself | ownership | records | data | wallet | document* | card)
   (identity | account | security | details | id) (verification | validation | confirmation | update)
   (verification | validation | update) ..2 (required | needed | pending | failed | incomplete)
   (unable | could not | couldnt | cannot | cant | failed) ..2 (verify | validate | confirm)
-  (to | please | must | and) (verify | validate | authenticate | reverify) | verify (now | here | at | it)
+  (to | please | must | and) (validate | authenticate | reverify) | verify (now | here | at | via | immediately) | (to | please) verify (<unknown-link> | visit | click | please | call)
 
 list restore-access
   restore | reactivat* | re activate | unlock | unblock* | regain | reinstate | unfreeze | unsuspend
@@ -82,3 +83,6 @@ list device-infected
 
 list bank-word
   bank | banking | credit union | fcu | debit card | credit card | atm card
+
+list asks-sign-in
+  (verif* | confirm* | validat* | authenticat* | reverify) ..3 (identity | account | credentials | login | ownership | yourself | wallet | device)

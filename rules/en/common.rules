@@ -16,7 +16,7 @@ list spelt-digit
 list urgent
   urgent | urgently | urgency | immediately | immediate | imediately | immediatly | asap | at once
   right away | straight away | straightaway | without delay | as soon as possible
-  act (now | fast | quickly) | final (notice | warning | attempt) | last warning
+  act (now | fast | quickly)
 
 list hurry
   (call | ring | phone | contact | dial | pay | claim | verify | act | respond | click) ..4 (now | today)
@@ -24,6 +24,7 @@ list hurry
   (before | by) (midnight | end of day | tonight) | last chance | time sensitive | promptly | hurry
   (expires | expire | expiring | ends | closes) ..1 (today | tonight | soon) | action (required | needed)
   (last | final) (attempt | chance | reminder | day) | asap | quickly
+  final (notice | warning) | last warning
 
 list alarm-heading
   <start> ..3 (alert | alerts | alrt | warning | attention | attn | notice | notification | important)
@@ -38,7 +39,7 @@ list follow-link
 
 list helpdesk
   (fraud | refund | billing | security | cancellation* | support | claims | resolution | technical | help | recovery | verification | legal) (desk | dept | department | team | line | center | centre | unit | division | specialist | officer | agent)
-  (call | contact | reach) ..2 (support | helpline | helpdesk | agent | specialist | technician | officer | representative | executive)
+  (call | contact | reach) ..2 (!your (support | helpline | helpdesk | agent | specialist | technician | officer | representative | executive))
   (speak | talk) (to | with) ..2 (agent | specialist | officer | advisor | adviser | technician)
   customer (care | support) | toll free | helpdesk | helpline | press (1 | one)
 
@@ -47,26 +48,29 @@ list asks-answer
   (send | text | give | provide | tell | forward | read | share) ..1 (me | us | your | the | back | it | a photo)
   let me know | get back to | interested
   (may | can | shall) i ..1 (share | send | tell) | (text | send) (yes | info | 1 | start) | (can | could | would) you
+  (txt | text | send) ..3 to ..1 <digits> | (say | text | send) (yes | ok | claim) | write back
 
 list reopen-trick
   (reply | respond | send | type | text) ..2 (y | 1 | yes | ok | a) ..12 (reopen* | re open | exit | activat* link)
   (reopen* | re open | open) ..4 (message | sms | text | link) ..6 (activat* | enable | again)
   (copy | paste) ..5 (safari | browser) | (exit | close) ..5 (reopen* | re open)
+  (reply | respond | send) (y | 1) ..5 (link | payment page | quit | exit)
 
 list asks-secret
-  !(never | not | dont | wont) ..6 (reply | respond | text | send | provide | give | enter | read | tell | forward | confirm | verify | need | ready) ..6 @secret
-  have ..6 (card | ssn | pin) ..3 (ready | hand | handy) | with ..2 (ssn | pin | password | card number* | (bank | debit) (card | details | info))
+  !(never | not | dont | wont) ..6 (reply | respond | text | send | provide | give | read | tell | forward | confirm | verify) ..6 @secret
+  have ..6 (!(insurance | id | member) (card | ssn | pin)) ..3 (ready | hand | handy) | with ..2 (ssn | pin | password | card number* | (bank | debit) (card | details | info))
   code ..4 (sent | went) ..8 (send | read | forward | text) (it | that | me) | send ..2 name ..4 (address | age | bank | occupation)
+  enter ..3 (ssn | card number | 16 digit*) | need your (ssn | pin | card number)
 
 list secret
-  pin | cvv | ssn | password | passcode | (social security | card | routing | medicare | insurance | beneficiary) number
+  (your | the | and | card) ..1 pin | cvv | ssn | password | passcode | (social security | card | routing | medicare | insurance | beneficiary) number
   sort code | maiden name | memorable word | (bank | banking | card | debit | credit card) (details | info | information)
-  (seed | recovery | secret) phrase | 16 digit | (digit | digits) (code | number) | code ..2 (sent | received | receive | get | got)
-  photo of ..3 (card | id | license | licence | passport) | (online | banking) (username | login)
+  (seed | recovery | secret) phrase | 16 digit | (digit | digits) (code | number) | routing | (12 | 24) word | code ..2 (sent | received | receive | get | got)
+  (photo | picture | pic) of ..5 (card | id | license | licence | passport) | (online | banking) (username | user name | login)
   (medicare | fsa) id | memorable information | (bank | checking) account number | 16 digits | security code
 
 list odd-payment
-  (pay* | buy | purchase | send | get | need | grab | accept* | by | with | via | in | using) ..4 (gift (card | cards) | giftcard* | bitcoin | btc | usdt | crypto | moneypak | moneygram | western union | prepaid | green dot)
+  (pay* | buy | purchase | send | need | grab | accept* | by | with | via | in | using | some) ..4 (gift (card | cards) | giftcard* | bitcoin | btc | usdt | crypto | moneypak | moneygram | western union | prepaid | green dot)
   (apple | itunes | steam | google play | amazon | target | vanilla) ..1 (cards | vouchers) | scratch ..4 (codes | back)
   pay* ..2 (by | with | via | through) (zelle | cash app | cashapp | wire) | (safe | secure | holding) (account | wallet)
   cashiers check | courier ..3 collect

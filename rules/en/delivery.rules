@@ -2,15 +2,16 @@
 
 list parcel
   parcel | parcels | package | packages | pkg | shipment | shipments | consignment | item | goods | delivery | mail
-  deliveries | box | order | shipping
+  deliveries
 
 list parcel-stuck
-  @parcel ..7 (held | hold | stuck | suspend* | detained | seized | stopped | undeliver* | blocked | withheld | returned | unclaimed | failed | unsuccessful | stop | depot | warehouse | customs)
+  @parcel ..7 (held | hold | stuck | suspend* | detained | seized | stopped | undeliver* | blocked | withheld | returned | unclaimed | failed | unsuccessful | depot | customs)
   @parcel ..5 (pending | awaiting | waiting)
   (unable | cannot | cant | couldnt | could not | can not | failed | tried | attempted | wasnt able | not able | trouble | hard time) ..4 (deliver* | ship | dispatch*)
   (missed | failed | unsuccessful | attempted) ..2 (delivery | parcel | package) | (we | driver | courier) missed you
   (return* | sent back) ..2 to ..1 (sender | depot | warehouse) | (problem | issue) ..3 @parcel
-  (no one | nobody) ..2 (home | in | available)
+  (no one | nobody) ..2 (home | in | available | address)
+  (arrived | held | waiting | returned) ..3 (warehouse | depot | (sorting | distribution | transit) (center | centre | facility)) ..8 (but | due | because | cannot | unable)
 
 list bad-address
   (incomplete | incorrect | invalid | wrong | missing | unclear | insufficient | damaged | illegible | lack | correct) ..4 (address* | zip | zipcode | postcode | postal code | (house | street | door | apartment | unit) number | label)
@@ -30,3 +31,4 @@ list rebook
 
 list parcel-notice
   your ..2 (parcel | package | shipment | pkg) | (a | 1 | one) ..1 (parcel | package)
+  (usps | ups | fedex | dhl) ..1 (package | parcel) | your item

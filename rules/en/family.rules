@@ -12,6 +12,7 @@ list phone-lost
   (phone | phones | mobile | cell | iphone | screen) ..5 (broke* | smashed | lost | stolen | died | dead | damaged | cracked | water | toilet | sink | bath | repair* | not working | stopped working | wont turn)
   (broke* | smashed | lost | dropped | damaged | cracked) ..2 (phone | mobile | cell | iphone)
   (friends | mates | borrowed | colleagues | someone elses | spare | old) (phone | mobile) | on a friends
+  old one ..2 (dead | broke* | gone | lost) | smashed my screen
 
 list new-number
   (new | temporary | temp | other | different) (number | no | num | phone) | changed ..2 (number | phone | provider*) | (save | delete) ..2 (number | old one)
@@ -21,6 +22,7 @@ list asks-money
   (send | transfer | lend | loan | wire | zelle | venmo | borrow | spot) ..3 (money | cash | <amount> | <digits> | funds)
   pay ..2 back | (cant | cannot | unable to | locked out) ..4 (bank* | account) | bail
   make a ..1 (payment | transfer) | (bank | banking) app | (bill | bills | invoice) to pay
+  (could | can) you (cover | pay | send | transfer) | need ..3 <digits> for | (rent | bill | rents) ..1 due
 
 list asks-favour
   (need | do me | ask | have) ..2 (favor | favour) | need ..1 help | can you help | its (urgent | important)

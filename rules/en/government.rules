@@ -1,7 +1,7 @@
 # Threats and promises in the name of the government.
 
 list benefit-offer
-  (tax | hmrc | irs | government | federal | state | council) ..3 (refund | rebate | grant | credit | relief | repayment | reimbursement)
+  tax credit | (tax | hmrc | irs | government | federal | state | council | inflation) ..3 (refund | rebate | grant | relief | repayment | reimbursement)
   stimulus | economic impact | (relief | support | hardship | inflation | living | fuel | heating | energy | covid) ..1 (payment* | check* | fund* | grant* | allowance | rebate | subsidy | scheme)
   (unclaimed | unemployment | pending) ..1 (benefit* | funds | money | refund | property) | (senior | federal | free) grant*
   (flex | grocery | food | spending) ..1 (card | allowance) | subsidy
@@ -17,7 +17,7 @@ list arrest-threat
   (drugs | narcotics | contraband | illegal) ..5 (name | parcel | package) | removal (proceedings | order)
 
 list papers-at-risk
-  (social security | ssn | national insurance | medicare | medicaid | benefits | pension | visa | green card | immigration | ebt | snap | coverage) ..7 (suspend* | suspension | cancel* | terminat* | revok* | compromis* | frozen | blocked | locked | lapse | stopped | deactivat* | misused | on hold | flagged)
+  (social security | ssn | national insurance | medicare | medicaid | benefits | pension | (work | student | tourist) visa | visa status | green card | immigration | ebt | snap | coverage) ..7 (suspend* | suspension | cancel* | terminat* | revok* | compromis* | frozen | blocked | locked | lapse | stopped | deactivat* | misused | on hold | flagged)
   (new | replacement | updated | plastic | chip) ..1 (medicare | social security | nhs | health) card
 
 list health-bait

@@ -4,6 +4,8 @@ list won
   (you | u | youve | number | mobile | name) ..3 (won | awarded | selected | chosen | picked | drawn) | (have | has | ve) win
   winner | winners | winnings | jackpot | lottery | lotto | sweepstake* | lucky | (1st | 2nd | 3rd | first | second | third) (place | prize)
   (picked | selected | chosen) you | powerball | mega millions | you (are | re) ..3 (selections | finalist*)
+  (selected | chosen | picked) ..2 (receive | win) | (number | you) ..2 gained | await* collection
+  you ..1 (win | wins) ..2 (<amount> | prize | iphone*)
 
 list congratulations
   congrat* | good news | great news
@@ -18,6 +20,7 @@ list claim
 
 list points-expiring
   (points | miles | rewards | credits) ..9 (expir* | forfeit* | cleared | lapse) | expir* ..3 points
+  points ..8 (wiped | lost | vanish* | disappear*)
 
 list thanks-for-paying
   (bill | payment) ..5 (paid | processed | received | cleared) ..12 (gift | reward | surprise | prize | something | present | freebie)
@@ -29,8 +32,9 @@ list money-waiting
   (refund | rebate | reimbursement | compensation | payout | settlement | deposit | funds | cashback | overpayment) ..7 (pending | waiting | available | ready | approved | awaiting | unclaimed | owed | issued)
   (pending | outstanding | unclaimed | owed | due | owes you | owe you) ..3 (refund | rebate | compensation | payout | reimbursement)
   (refund | rebate | compensation | reimbursement) ..2 <amount> | <amount> ..1 (refund | rebate | compensation)
-  (sent | send) you ..2 (money | <amount> | payment) | (received | credited) ..3 (<amount> | btc | bitcoin | usdt)
+  (sent | send) you ..2 (money | <amount> | payment) | (received | credited) ..3 (btc | bitcoin | usdt | eth)
   (money | funds | cash) ..3 owed to you | <amount> ..2 (ready | waiting | available) ..2 (deposit | you | claim) | incoming (transfer | payment) | (overpaid | overcharged | over charged) ..3 <amount>
+  (sent | paid) ..6 by (mistake | accident) | (payout | settlement | funds) ..6 your name
 
 list loan-offer
   (loan | funding | cash advance | credit line) ..6 (approved | accepted | preapproved | ready | available) | (approved | preapproved | pre approved) ..5 (<amount> | loan)
@@ -38,7 +42,7 @@ list loan-offer
   forgiveness | tax resolution | (lower | drop | reduce) your ..1 (rate | interest | debt)
 
 list advance-fee
-  (processing | release | activation | transfer | insurance | clearance | handling | upfront | refundable | port | registration | enrollment | setup | one time) ..1 (fee | fees | deposit)
+  (processing | release | activation | transfer | insurance | clearance | handling | upfront | refundable | port | registration | one time) ..1 (fee | fees | deposit)
   (just | only) (pay | cover) | (fee | deposit | tax | taxes) ..4 (release* | unlock*)
   up front | in advance | timeshare | prepay
 
@@ -51,23 +55,24 @@ list job-offer
 list easy-pay
   (<amount> | usd | gbp | <digits>) ..2 (daily | weekly | (a | per | every | each) (day | week | task))
   (daily | day) ..1 (salary | pay | income | wage* | earning* | payout) | (salary | paid | pay | settled) ..1 daily
-  (earn | make | making | earning) ..3 <amount> | no experience | (60 | 30 | 90 | 20) ..2 (minutes | mins) ..1 day
+  (earn | earning | pay you) ..3 <amount> | (make | making) (up to | over) <amount> | no experience | (60 | 30 | 90 | 20) ..2 (minutes | mins) ..1 day
   (salary | pay | paying | pays | commission) ..4 (daily | (a | per) day) | instant pay | from your phone
 
 list investment
   (guaranteed | daily | weekly | monthly | high | huge) ..2 (return* | profit* | gains | yield) | (double | triple | multiply) your
   (crypto* | bitcoin | btc | forex | stock | stocks | trading | investment | gold | mining) ..3 (group | signal* | tips | picks | platform | opportunit* | club | mentor | expert | bot | profit* | program*)
-  airdrop | presale | passive income | insider | risk free | (recover* | retriev*) ..4 (lost | stolen) | (lost | stolen) ..4 (crypto* | funds | scam)
+  airdrop | passive income | insider | risk free | (recover* | retriev*) ..4 (lost | stolen) | (lost | stolen) ..4 (crypto* | funds | scam)
   (zero | no) risk | turn <amount> into | (vip | trading | stock) group | i trade | (weekly | monthly) returns | (bond | return* | profit*) ..4 guaranteed | connect ..1 wallet | blockchain | gold (futures | options)
 
 list inheritance
   inherit* | next of kin | deceased | late client | (same | your) (surname | last name) | (donat* | share | split) ..6 million | business proposal
   <amount> million | million (dollars | pounds | euros | usd)
   barrister | widow ..12 (leave | donat* | fund*) | donating ..3 <amount>
+  (million | milion) ..8 (charity | transfer to you)
 
 list message-waiting
-  (new | missed | unread | pending | 1) ..1 (voicemail* | voice (message | mail | note) | mms) | (secure | important | unread) (message | document)
-  (is | was) (this | that) you in | your (photos | pictures | pics | video) ..4 (posted | leaked | uploaded | online)
+  (new | missed | unread | pending | 1) ..1 (voicemail* | voice (message | mail | note) | mms) | message ..1 (awaiting | waiting)
+  your (photos | pictures | pics | video) ..4 (posted | leaked | uploaded | online)
   voicemail ..6 (listen | install | download) | (install | download) the (player | viewer)
 
 list chat-app

@@ -30,8 +30,8 @@ list within-the-hour
   (disconnect* | shut off | cut | cut off | suspended | terminated) ..2 (today | tonight)
 
 list payment-failed
-  (payment | billing | autopay | renewal | card | direct debit) ..5 (failed | declined | unsuccessful | rejected | not processed | problem | issue | error)
-  (unable | couldnt | could not | cant | cannot | failed | trouble | not able) ..3 (process* | authori* | charge | bill | collect | renew | validate | take) ..4 (payment | bill | billing | card | subscription | membership | account)
+  (payment | billing | autopay | renewal | card | direct debit | billpay) ..5 (failed | declined | unsuccessful | rejected | not process*) | (payment | billing) (problem | issue | error)
+  (unable | couldnt | could not | cant | cannot | failed | trouble | not able | werent able) ..3 (process* | authori* | charge | bill | collect | renew | validate | take) ..4 (payment | bill | billing | card | subscription | membership | account)
   (problem | issue | trouble | error) ..4 (payment | billing) | (failed | declined) payment
 
 list update-card
@@ -43,9 +43,10 @@ list pay-demand
 list auto-renewed
   (subscription | plan | membership | protection | license | licence | antivirus | contract) ..7 (renew* | charged | debited | billed | activated)
   auto (renew* | debit*) | autorenew* | renewal ..4 (<amount> | processed | successful | completed)
-  (thanks | thank you) for ..2 (order | purchase | payment | renew* | subscri*) | order ..4 (placed | confirmed)
+  (thanks | thank you) for ..2 (order | purchase | renew* | subscri*) | order ..4 (placed | confirmed)
   (invoice | receipt) ..8 <amount>
   (plan | cover | membership) ..4 (extended | lapsed) ..6 <amount> | (taken | debited | charged | deducted) ..2 automatically
+  order id
 
 list dear-item
   iphone* | macbook* | ipad* | airpods | playstation | ps5 | xbox | galaxy | laptop | oled | smart tv | apple watch | dyson

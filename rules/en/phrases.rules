@@ -1,556 +1,358 @@
 # Written by `npm run fit`, which replaces this file.
 
-rule phrase.accepted.call 0.1 en wording
-  all accepted, @lured-call
-rule phrase.account.link 0.15 en wording
-  all account, @lured-link
-rule phrase.address.link 0.25 en wording
-  all address, @lured-link
-rule phrase.amazon.link 0.25 en wording
-  all amazon, @lured-link
-rule phrase.amazon.call 0.25 en wording
-  all amazon, @lured-call
-rule phrase.amount.link 0.12 en wording
-  all amount, @lured-link
-rule phrase.and-call.call 0.25 en wording
-  all and call, @lured-call
-rule phrase.and-pin.call 0.19 en wording
-  all and pin, @lured-call
-rule phrase.another.link 0.22 en wording
-  all another, @lured-link
-rule phrase.apple.link 0.04 en wording
-  all apple, @lured-link
-rule phrase.apple-store.call 0.2 en wording
-  all apple store, @lured-call
-rule phrase.application.link 0.03 en wording
-  all application, @lured-link
-rule phrase.approved.link 0.08 en wording
-  all approved, @lured-link
-rule phrase.approved.call 0.07 en wording
-  all approved, @lured-call
-rule phrase.arrange.link 0.05 en wording
-  all arrange, @lured-link
-rule phrase.arrest.call 0.25 en wording
-  all arrest, @lured-call
-rule phrase.attempt.link 0.17 en wording
-  all attempt, @lured-link
-rule phrase.authorize.call 0.13 en wording
-  all authorize, @lured-call
-rule phrase.awarded.call 0.04 en wording
-  all awarded, @lured-call
-rule phrase.back.link 0.13 en wording
-  all back, @lured-link
-rule phrase.back.call 0.12 en wording
-  all back, @lured-call
-rule phrase.be-unable.link 0.06 en wording
-  all be unable, @lured-link
-rule phrase.before.link 0.16 en wording
-  all before, @lured-link
-rule phrase.being.call 0.2 en wording
-  all being, @lured-call
-rule phrase.below.link 0.23 en wording
-  all below, @lured-link
-rule phrase.bill.link 0.13 en wording
-  all bill, @lured-link
-rule phrase.bitcoin.link 0.25 en wording
-  all bitcoin, @lured-link
-rule phrase.block.link 0.13 en wording
-  all block, @lured-link
-rule phrase.bond.call 0.21 en wording
-  all bond, @lured-call
-rule phrase.cancel-this.link 0.15 en wording
-  all cancel this, @lured-link
-rule phrase.cancellation.call 0.17 en wording
-  all cancellation, @lured-call
-rule phrase.cancelled.link 0.25 en wording
-  all cancelled, @lured-link
-rule phrase.car.link 0.04 en wording
-  all car, @lured-link
-rule phrase.card-has.call 0.12 en wording
-  all card has, @lured-call
-rule phrase.card-is.call 0.25 en wording
-  all card is, @lured-call
-rule phrase.card-to.link 0.14 en wording
-  all card to, @lured-link
-rule phrase.care.call 0.21 en wording
-  all care, @lured-call
-rule phrase.cash.call 0.25 en wording
-  all cash, @lured-call
-rule phrase.cash-app.call 0.11 en wording
-  all cash app, @lured-call
-rule phrase.change.link 0.03 en wording
-  all change, @lured-link
-rule phrase.choose.link 0.2 en wording
-  all choose, @lured-link
-rule phrase.click.link 0.25 en wording
-  all click, @lured-link
-rule phrase.click-on.link 0.04 en wording
-  all click on, @lured-link
-rule phrase.closed.link 0.14 en wording
-  all closed, @lured-link
-rule phrase.coinbase.call 0.25 en wording
-  all coinbase, @lured-call
-rule phrase.compromised.call 0.09 en wording
-  all compromised, @lured-call
-rule phrase.computer.call 0.25 en wording
-  all computer, @lured-call
-rule phrase.confirm.link 0.16 en wording
-  all confirm, @lured-link
-rule phrase.confirm-the.link 0.12 en wording
-  all confirm the, @lured-link
-rule phrase.confirmed.call 0.25 en wording
-  all confirmed, @lured-call
-rule phrase.congratulations.link 0.25 en wording
-  all congratulations, @lured-link
-rule phrase.congratulations.call 0.14 en wording
-  all congratulations, @lured-call
-rule phrase.contact.link 0.25 en wording
-  all contact, @lured-link
-rule phrase.contact-our.call 0.16 en wording
-  all contact our, @lured-call
-rule phrase.customer-your.link 0.16 en wording
-  all customer your, @lured-link
-rule phrase.customer-your.call 0.22 en wording
-  all customer your, @lured-call
-rule phrase.customs.link 0.03 en wording
-  all customs, @lured-link
-rule phrase.cvs.link 0.25 en wording
-  all cvs, @lured-link
-rule phrase.deliver.link 0.25 en wording
-  all deliver, @lured-link
-rule phrase.deliver-your.link 0.04 en wording
-  all deliver your, @lured-link
-rule phrase.deposit.link 0.08 en wording
-  all deposit, @lured-link
-rule phrase.depot.link 0.19 en wording
-  all depot, @lured-link
-rule phrase.dept.link 0.12 en wording
-  all dept, @lured-link
-rule phrase.dept.call 0.11 en wording
-  all dept, @lured-call
-rule phrase.desk.call 0.25 en wording
-  all desk, @lured-call
-rule phrase.detail.link 0.25 en wording
-  all detail, @lured-link
-rule phrase.device.link 0.17 en wording
-  all device, @lured-link
-rule phrase.do.link 0.21 en wording
-  all do, @lured-link
-rule phrase.do-not.call 0.25 en wording
-  all do not, @lured-call
-rule phrase.dont.link 0.04 en wording
-  all dont, @lured-link
-rule phrase.draw.call 0.11 en wording
-  all draw, @lured-call
-rule phrase.due-to.link 0.25 en wording
-  all due to, @lured-link
-rule phrase.e.call 0.14 en wording
-  all e, @lured-call
-rule phrase.ebay.call 0.19 en wording
-  all ebay, @lured-call
-rule phrase.ebt.call 0.15 en wording
-  all ebt, @lured-call
-rule phrase.enable.link 0.04 en wording
-  all enable, @lured-link
-rule phrase.enter.link 0.16 en wording
-  all enter, @lured-link
-rule phrase.enter-your.link 0.16 en wording
-  all enter your, @lured-link
-rule phrase.extra.link 0.09 en wording
-  all extra, @lured-link
-rule phrase.federal.call 0.05 en wording
-  all federal, @lured-call
-rule phrase.flagged.call 0.2 en wording
-  all flagged, @lured-call
-rule phrase.follow-the.link 0.14 en wording
-  all follow the, @lured-link
-rule phrase.found.link 0.25 en wording
-  all found, @lured-link
-rule phrase.frm.link 0.25 en wording
-  all frm, @lured-link
-rule phrase.frozen.call 0.1 en wording
-  all frozen, @lured-call
-rule phrase.full.link 0.06 en wording
-  all full, @lured-link
-rule phrase.gbp.link 0.1 en wording
-  all gbp, @lured-link
-rule phrase.get-your.link 0.22 en wording
-  all get your, @lured-link
-rule phrase.gift.call 0.04 en wording
-  all gift, @lured-call
-rule phrase.go.link 0.25 en wording
-  all go, @lured-link
-rule phrase.go-to.link 0.25 en wording
-  all go to, @lured-link
-rule phrase.guaranteed.call 0.1 en wording
-  all guaranteed, @lured-call
-rule phrase.held.link 0.16 en wording
-  all held, @lured-link
-rule phrase.hello.link 0.14 en wording
-  all hello, @lured-link
-rule phrase.hold-please.link 0.09 en wording
-  all hold please, @lured-link
-rule phrase.id.call 0.2 en wording
-  all id, @lured-call
-rule phrase.identity.link 0.06 en wording
-  all identity, @lured-link
-rule phrase.immediately.link 0.24 en wording
-  all immediately, @lured-link
-rule phrase.info.link 0.08 en wording
-  all info, @lured-link
-rule phrase.inform.link 0.06 en wording
-  all inform, @lured-link
-rule phrase.information.link 0.25 en wording
-  all information, @lured-link
-rule phrase.install.link 0.25 en wording
-  all install, @lured-link
-rule phrase.ipad.link 0.07 en wording
-  all ipad, @lured-link
-rule phrase.is-being.call 0.19 en wording
-  all is being, @lured-call
-rule phrase.is-waiting.link 0.16 en wording
-  all is waiting, @lured-link
-rule phrase.issue.link 0.23 en wording
-  all issue, @lured-link
-rule phrase.item.link 0.15 en wording
-  all item, @lured-link
-rule phrase.july.link 0.19 en wording
-  all july, @lured-link
-rule phrase.june.link 0.03 en wording
-  all june, @lured-link
-rule phrase.kindly.call 0.09 en wording
-  all kindly, @lured-call
-rule phrase.kit.link 0.05 en wording
-  all kit, @lured-link
-rule phrase.label.link 0.06 en wording
-  all label, @lured-link
-rule phrase.last.call 0.25 en wording
-  all last, @lured-call
-rule phrase.leave.link 0.1 en wording
-  all leave, @lured-link
-rule phrase.ledger.link 0.06 en wording
-  all ledger, @lured-link
-rule phrase.legal.call 0.25 en wording
-  all legal, @lured-call
-rule phrase.link.link 0.09 en wording
-  all link, @lured-link
-rule phrase.loan-is.call 0.17 en wording
-  all loan is, @lured-call
-rule phrase.lock.link 0.2 en wording
-  all lock, @lured-link
-rule phrase.locked.link 0.08 en wording
-  all locked, @lured-link
-rule phrase.log.link 0.14 en wording
-  all log, @lured-link
-rule phrase.log-in.link 0.13 en wording
-  all log in, @lured-link
-rule phrase.login.link 0.08 en wording
-  all login, @lured-link
-rule phrase.lost.link 0.07 en wording
-  all lost, @lured-link
-rule phrase.make.link 0.09 en wording
-  all make, @lured-link
-rule phrase.march.link 0.05 en wording
-  all march, @lured-link
-rule phrase.may.link 0.07 en wording
-  all may, @lured-link
-rule phrase.mcafee.call 0.1 en wording
-  all mcafee, @lured-call
-rule phrase.message.link 0.07 en wording
-  all message, @lured-link
-rule phrase.message.call 0.25 en wording
-  all message, @lured-call
-rule phrase.microsoft.call 0.15 en wording
-  all microsoft, @lured-call
-rule phrase.min.link 0.14 en wording
-  all min, @lured-link
-rule phrase.missed.link 0.03 en wording
-  all missed, @lured-link
-rule phrase.missed-you.link 0.13 en wording
-  all missed you, @lured-link
-rule phrase.money.call 0.13 en wording
-  all money, @lured-call
-rule phrase.msg.link 0.21 en wording
-  all msg, @lured-link
-rule phrase.must-be.call 0.1 en wording
-  all must be, @lured-call
-rule phrase.name.link 0.19 en wording
-  all name, @lured-link
-rule phrase.name.call 0.25 en wording
-  all name, @lured-call
-rule phrase.need-to.link 0.08 en wording
-  all need to, @lured-link
-rule phrase.netflix.link 0.25 en wording
-  all netflix, @lured-link
-rule phrase.new.link 0.04 en wording
-  all new, @lured-link
-rule phrase.new-payee.link 0.04 en wording
-  all new payee, @lured-link
-rule phrase.norton.call 0.19 en wording
-  all norton, @lured-call
-rule phrase.notice-your.call 0.25 en wording
-  all notice your, @lured-call
-rule phrase.now.link 0.25 en wording
-  all now, @lured-link
-rule phrase.number-has.call 0.25 en wording
-  all number has, @lured-call
-rule phrase.off.call 0.08 en wording
-  all off, @lured-call
-rule phrase.only.call 0.25 en wording
-  all only, @lured-call
-rule phrase.package.call 0.18 en wording
-  all package, @lured-call
-rule phrase.parcel.link 0.13 en wording
-  all parcel, @lured-link
-rule phrase.parcel.call 0.19 en wording
-  all parcel, @lured-call
-rule phrase.pass.link 0.25 en wording
-  all pass, @lured-link
-rule phrase.pay-the.link 0.16 en wording
-  all pay the, @lured-link
-rule phrase.pay-the.call 0.07 en wording
-  all pay the, @lured-call
-rule phrase.payee.link 0.06 en wording
-  all payee, @lured-link
-rule phrase.paypal.call 0.25 en wording
-  all paypal, @lured-call
-rule phrase.paypal-you.call 0.04 en wording
-  all paypal you, @lured-call
-rule phrase.pending.link 0.1 en wording
-  all pending, @lured-link
-rule phrase.please-confirm.link 0.04 en wording
-  all please confirm, @lured-link
-rule phrase.please-verify.link 0.05 en wording
-  all please verify, @lured-link
-rule phrase.please-visit.link 0.25 en wording
-  all please visit, @lured-link
-rule phrase.prize.call 0.04 en wording
-  all prize, @lured-call
-rule phrase.provide.link 0.03 en wording
-  all provide, @lured-link
-rule phrase.rebate.link 0.16 en wording
-  all rebate, @lured-link
-rule phrase.receive.link 0.25 en wording
-  all receive, @lured-link
-rule phrase.receive-your.link 0.06 en wording
-  all receive your, @lured-link
-rule phrase.received.link 0.17 en wording
-  all received, @lured-link
-rule phrase.records.link 0.16 en wording
-  all records, @lured-link
-rule phrase.records-show.link 0.15 en wording
-  all records show, @lured-link
-rule phrase.ref.call 0.25 en wording
-  all ref, @lured-call
-rule phrase.refund.link 0.25 en wording
-  all refund, @lured-link
-rule phrase.release.call 0.19 en wording
-  all release, @lured-call
-rule phrase.reminder.link 0.25 en wording
-  all reminder, @lured-link
-rule phrase.remove.call 0.19 en wording
-  all remove, @lured-call
-rule phrase.resolve.link 0.2 en wording
-  all resolve, @lured-link
-rule phrase.restore.link 0.04 en wording
-  all restore, @lured-link
-rule phrase.restriction.link 0.08 en wording
-  all restriction, @lured-link
-rule phrase.reward.link 0.25 en wording
-  all reward, @lured-link
-rule phrase.right.call 0.04 en wording
-  all right, @lured-call
-rule phrase.risk.link 0.03 en wording
-  all risk, @lured-link
-rule phrase.samsung.call 0.17 en wording
-  all samsung, @lured-call
-rule phrase.security.link 0.19 en wording
-  all security, @lured-link
-rule phrase.security.call 0.07 en wording
-  all security, @lured-call
-rule phrase.security-your.call 0.2 en wording
-  all security your, @lured-call
-rule phrase.selected.call 0.19 en wording
-  all selected, @lured-call
-rule phrase.send.link 0.25 en wording
-  all send, @lured-link
-rule phrase.september.link 0.06 en wording
-  all september, @lured-link
-rule phrase.services.link 0.12 en wording
-  all services, @lured-link
-rule phrase.set.link 0.23 en wording
-  all set, @lured-link
-rule phrase.sheriff.call 0.25 en wording
-  all sheriff, @lured-call
-rule phrase.shipping.link 0.14 en wording
-  all shipping, @lured-link
-rule phrase.show.link 0.16 en wording
-  all show, @lured-link
-rule phrase.sim.link 0.04 en wording
-  all sim, @lured-link
-rule phrase.sms.link 0.06 en wording
-  all sms, @lured-link
-rule phrase.speak-to.call 0.25 en wording
-  all speak to, @lured-call
-rule phrase.squad.call 0.16 en wording
-  all squad, @lured-call
-rule phrase.ssn.link 0.1 en wording
-  all ssn, @lured-link
-rule phrase.step.link 0.21 en wording
-  all step, @lured-link
-rule phrase.step-here.link 0.1 en wording
-  all step here, @lured-link
-rule phrase.submit.link 0.21 en wording
-  all submit, @lured-link
-rule phrase.support.call 0.19 en wording
-  all support, @lured-call
-rule phrase.suspend.link 0.04 en wording
-  all suspend, @lured-link
-rule phrase.suspended.link 0.14 en wording
-  all suspended, @lured-link
-rule phrase.suspended.call 0.24 en wording
-  all suspended, @lured-call
-rule phrase.system.link 0.25 en wording
-  all system, @lured-link
-rule phrase.tax.call 0.08 en wording
-  all tax, @lured-call
-rule phrase.the-address.link 0.08 en wording
-  all the address, @lured-link
-rule phrase.the-link.link 0.07 en wording
-  all the link, @lured-link
-rule phrase.the-new.link 0.21 en wording
-  all the new, @lured-link
-rule phrase.there.link 0.19 en wording
-  all there, @lured-link
-rule phrase.this-link.link 0.07 en wording
-  all this link, @lured-link
-rule phrase.this-transaction.link 0.03 en wording
-  all this transaction, @lured-link
-rule phrase.to-claim.call 0.14 en wording
-  all to claim, @lured-call
-rule phrase.to-complete.link 0.04 en wording
-  all to complete, @lured-link
-rule phrase.to-continue.link 0.08 en wording
-  all to continue, @lured-link
-rule phrase.to-deliver.link 0.08 en wording
-  all to deliver, @lured-link
-rule phrase.to-get.call 0.25 en wording
-  all to get, @lured-call
-rule phrase.to-receive.link 0.25 en wording
-  all to receive, @lured-link
-rule phrase.to-receive.call 0.21 en wording
-  all to receive, @lured-call
-rule phrase.to-release.call 0.15 en wording
-  all to release, @lured-call
-rule phrase.to-update.link 0.04 en wording
-  all to update, @lured-link
-rule phrase.today.call 0.07 en wording
-  all today, @lured-call
-rule phrase.today-call.call 0.25 en wording
-  all today call, @lured-call
-rule phrase.toll.call 0.15 en wording
-  all toll, @lured-call
-rule phrase.tonight.link 0.11 en wording
-  all tonight, @lured-link
-rule phrase.tonight.call 0.25 en wording
-  all tonight, @lured-call
-rule phrase.total.call 0.25 en wording
-  all total, @lured-call
-rule phrase.traffic.link 0.07 en wording
-  all traffic, @lured-link
-rule phrase.transaction.link 0.15 en wording
-  all transaction, @lured-link
-rule phrase.transfer.link 0.16 en wording
-  all transfer, @lured-link
-rule phrase.two.call 0.04 en wording
-  all two, @lured-call
-rule phrase.unable.link 0.13 en wording
-  all unable, @lured-link
-rule phrase.unable-to.link 0.13 en wording
-  all unable to, @lured-link
-rule phrase.unless.link 0.13 en wording
-  all unless, @lured-link
-rule phrase.unless-you.call 0.1 en wording
-  all unless you, @lured-call
-rule phrase.unlock.link 0.25 en wording
-  all unlock, @lured-link
-rule phrase.unlock-your.link 0.09 en wording
-  all unlock your, @lured-link
-rule phrase.update-your.link 0.14 en wording
-  all update your, @lured-link
-rule phrase.updated.link 0.09 en wording
-  all updated, @lured-link
-rule phrase.ur.call 0.23 en wording
-  all ur, @lured-call
-rule phrase.use-your.link 0.04 en wording
-  all use your, @lured-link
-rule phrase.usps.link 0.08 en wording
-  all usps, @lured-link
-rule phrase.usps.call 0.15 en wording
-  all usps, @lured-call
-rule phrase.validate.link 0.09 en wording
-  all validate, @lured-link
-rule phrase.validate-your.link 0.04 en wording
-  all validate your, @lured-link
-rule phrase.vehicle.link 0.18 en wording
-  all vehicle, @lured-link
-rule phrase.verification.link 0.16 en wording
-  all verification, @lured-link
-rule phrase.verify.call 0.23 en wording
-  all verify, @lured-call
-rule phrase.via.link 0.25 en wording
-  all via, @lured-link
-rule phrase.video.link 0.19 en wording
-  all video, @lured-link
-rule phrase.waiting.link 0.14 en wording
-  all waiting, @lured-link
-rule phrase.wallet.link 0.23 en wording
-  all wallet, @lured-link
-rule phrase.wallet.call 0.25 en wording
-  all wallet, @lured-call
-rule phrase.walmart.call 0.1 en wording
-  all walmart, @lured-call
-rule phrase.week.call 0.09 en wording
-  all week, @lured-call
-rule phrase.weekly.link 0.18 en wording
-  all weekly, @lured-link
-rule phrase.wells.link 0.12 en wording
-  all wells, @lured-link
-rule phrase.were.link 0.25 en wording
-  all were, @lured-link
-rule phrase.you-follow.link 0.09 en wording
-  all you follow, @lured-link
-rule phrase.you-just.link 0.11 en wording
-  all you just, @lured-link
-rule phrase.you-need.link 0.11 en wording
-  all you need, @lured-link
-rule phrase.you-please.link 0.25 en wording
-  all you please, @lured-link
-rule phrase.you-visit.link 0.14 en wording
-  all you visit, @lured-link
-rule phrase.your-access.link 0.08 en wording
-  all your access, @lured-link
-rule phrase.your-bank.call 0.25 en wording
-  all your bank, @lured-call
-rule phrase.your-bill.link 0.03 en wording
-  all your bill, @lured-link
-rule phrase.your-billing.link 0.09 en wording
-  all your billing, @lured-link
-rule phrase.your-car.link 0.21 en wording
-  all your car, @lured-link
-rule phrase.your-computer.call 0.19 en wording
-  all your computer, @lured-call
-rule phrase.your-delivery.link 0.04 en wording
-  all your delivery, @lured-link
-rule phrase.your-details.link 0.25 en wording
-  all your details, @lured-link
-rule phrase.your-information.link 0.14 en wording
-  all your information, @lured-link
-rule phrase.your-name.link 0.09 en wording
-  all your name, @lured-link
-rule phrase.your-name.call 0.25 en wording
-  all your name, @lured-call
-rule phrase.your-parcel.link 0.12 en wording
-  all your parcel, @lured-link
-rule phrase.your-savings.call 0.15 en wording
-  all your savings, @lured-call
+rule phrase.a-safe 0.12 en wording
+  all a safe, @suspect-way
+rule phrase.a-week 0.09 en wording
+  all a week, @suspect-way
+rule phrase.accept 0.2 en wording
+  all accept, @suspect-way
+rule phrase.account-if 0.04 en wording
+  all account if, @suspect-way
+rule phrase.account-will 0.06 en wording
+  all account will, @suspect-way
+rule phrase.account-you 0.1 en wording
+  all account you, @suspect-way
+rule phrase.address 0.1 en wording
+  all address, @suspect-way
+rule phrase.against 0.14 en wording
+  all against, @suspect-way
+rule phrase.an-unknown 0.11 en wording
+  all an unknown, @suspect-way
+rule phrase.and-bank 0.2 en wording
+  all and bank, @suspect-way
+rule phrase.approve 0.2 en wording
+  all approve, @suspect-way
+rule phrase.approved-for 0.14 en wording
+  all approved for, @suspect-way
+rule phrase.are-eligible 0.09 en wording
+  all are eligible, @suspect-way
+rule phrase.arrest 0.03 en wording
+  all arrest, @suspect-way
+rule phrase.at-home 0.2 en wording
+  all at home, @suspect-way
+rule phrase.attempt 0.04 en wording
+  all attempt, @suspect-way
+rule phrase.attempted 0.07 en wording
+  all attempted, @suspect-way
+rule phrase.authorize 0.18 en wording
+  all authorize, @suspect-way
+rule phrase.bank-account 0.2 en wording
+  all bank account, @suspect-way
+rule phrase.being 0.07 en wording
+  all being, @suspect-way
+rule phrase.below 0.2 en wording
+  all below, @suspect-way
+rule phrase.bill 0.04 en wording
+  all bill, @suspect-way
+rule phrase.bitcoin 0.2 en wording
+  all bitcoin, @suspect-way
+rule phrase.ca 0.04 en wording
+  all ca, @suspect-way
+rule phrase.card-has 0.06 en wording
+  all card has, @suspect-way
+rule phrase.click-here 0.2 en wording
+  all click here, @suspect-way
+rule phrase.compromised 0.03 en wording
+  all compromised, @suspect-way
+rule phrase.computer 0.11 en wording
+  all computer, @suspect-way
+rule phrase.confirm 0.05 en wording
+  all confirm, @suspect-way
+rule phrase.confirm-the 0.09 en wording
+  all confirm the, @suspect-way
+rule phrase.congrats 0.07 en wording
+  all congrats, @suspect-way
+rule phrase.congratulations 0.2 en wording
+  all congratulations, @suspect-way
+rule phrase.contact-our 0.2 en wording
+  all contact our, @suspect-way
+rule phrase.contact-you 0.2 en wording
+  all contact you, @suspect-way
+rule phrase.cost 0.06 en wording
+  all cost, @suspect-way
+rule phrase.courier 0.2 en wording
+  all courier, @suspect-way
+rule phrase.covid 0.2 en wording
+  all covid, @suspect-way
+rule phrase.currently 0.13 en wording
+  all currently, @suspect-way
+rule phrase.customer-your 0.2 en wording
+  all customer your, @suspect-way
+rule phrase.customs 0.05 en wording
+  all customs, @suspect-way
+rule phrase.detail 0.2 en wording
+  all detail, @suspect-way
+rule phrase.device 0.18 en wording
+  all device, @suspect-way
+rule phrase.dial 0.04 en wording
+  all dial, @suspect-way
+rule phrase.division 0.11 en wording
+  all division, @suspect-way
+rule phrase.draw 0.2 en wording
+  all draw, @suspect-way
+rule phrase.driver 0.2 en wording
+  all driver, @suspect-way
+rule phrase.due-to 0.2 en wording
+  all due to, @suspect-way
+rule phrase.e 0.16 en wording
+  all e, @suspect-way
+rule phrase.enable 0.08 en wording
+  all enable, @suspect-way
+rule phrase.ends-today 0.2 en wording
+  all ends today, @suspect-way
+rule phrase.enter 0.08 en wording
+  all enter, @suspect-way
+rule phrase.federal 0.11 en wording
+  all federal, @suspect-way
+rule phrase.follow 0.1 en wording
+  all follow, @suspect-way
+rule phrase.follow-the 0.16 en wording
+  all follow the, @suspect-way
+rule phrase.friend 0.13 en wording
+  all friend, @suspect-way
+rule phrase.frm 0.2 en wording
+  all frm, @suspect-way
+rule phrase.go-to 0.13 en wording
+  all go to, @suspect-way
+rule phrase.goods 0.2 en wording
+  all goods, @suspect-way
+rule phrase.government 0.2 en wording
+  all government, @suspect-way
+rule phrase.guaranteed 0.2 en wording
+  all guaranteed, @suspect-way
+rule phrase.hold-please 0.06 en wording
+  all hold please, @suspect-way
+rule phrase.identity 0.2 en wording
+  all identity, @suspect-way
+rule phrase.ignore 0.14 en wording
+  all ignore, @suspect-way
+rule phrase.important 0.2 en wording
+  all important, @suspect-way
+rule phrase.incomplete 0.2 en wording
+  all incomplete, @suspect-way
+rule phrase.information 0.2 en wording
+  all information, @suspect-way
+rule phrase.ip 0.2 en wording
+  all ip, @suspect-way
+rule phrase.is-being 0.04 en wording
+  all is being, @suspect-way
+rule phrase.is-still 0.09 en wording
+  all is still, @suspect-way
+rule phrase.is-waiting 0.2 en wording
+  all is waiting, @suspect-way
+rule phrase.item 0.2 en wording
+  all item, @suspect-way
+rule phrase.kindly 0.2 en wording
+  all kindly, @suspect-way
+rule phrase.landline 0.2 en wording
+  all landline, @suspect-way
+rule phrase.lock 0.06 en wording
+  all lock, @suspect-way
+rule phrase.ltd 0.06 en wording
+  all ltd, @suspect-way
+rule phrase.message 0.1 en wording
+  all message, @suspect-way
+rule phrase.michael 0.2 en wording
+  all michael, @suspect-way
+rule phrase.missed 0.14 en wording
+  all missed, @suspect-way
+rule phrase.more-information 0.15 en wording
+  all more information, @suspect-way
+rule phrase.name 0.2 en wording
+  all name, @suspect-way
+rule phrase.name-is 0.2 en wording
+  all name is, @suspect-way
+rule phrase.not-make 0.13 en wording
+  all not make, @suspect-way
+rule phrase.notification 0.19 en wording
+  all notification, @suspect-way
+rule phrase.now 0.14 en wording
+  all now, @suspect-way
+rule phrase.number-has 0.07 en wording
+  all number has, @suspect-way
+rule phrase.of-america 0.07 en wording
+  all of america, @suspect-way
+rule phrase.once 0.1 en wording
+  all once, @suspect-way
+rule phrase.or-visit 0.11 en wording
+  all or visit, @suspect-way
+rule phrase.package 0.2 en wording
+  all package, @suspect-way
+rule phrase.parcel 0.05 en wording
+  all parcel, @suspect-way
+rule phrase.pass 0.2 en wording
+  all pass, @suspect-way
+rule phrase.payment-to 0.18 en wording
+  all payment to, @suspect-way
+rule phrase.pending 0.06 en wording
+  all pending, @suspect-way
+rule phrase.please-review 0.09 en wording
+  all please review, @suspect-way
+rule phrase.post 0.2 en wording
+  all post, @suspect-way
+rule phrase.prize 0.09 en wording
+  all prize, @suspect-way
+rule phrase.problem 0.05 en wording
+  all problem, @suspect-way
+rule phrase.proceed 0.11 en wording
+  all proceed, @suspect-way
+rule phrase.process 0.05 en wording
+  all process, @suspect-way
+rule phrase.process-your 0.14 en wording
+  all process your, @suspect-way
+rule phrase.processing 0.16 en wording
+  all processing, @suspect-way
+rule phrase.profile 0.2 en wording
+  all profile, @suspect-way
+rule phrase.protect 0.2 en wording
+  all protect, @suspect-way
+rule phrase.put 0.06 en wording
+  all put, @suspect-way
+rule phrase.quick 0.2 en wording
+  all quick, @suspect-way
+rule phrase.reach 0.03 en wording
+  all reach, @suspect-way
+rule phrase.recently 0.12 en wording
+  all recently, @suspect-way
+rule phrase.record 0.2 en wording
+  all record, @suspect-way
+rule phrase.records 0.11 en wording
+  all records, @suspect-way
+rule phrase.records-show 0.11 en wording
+  all records show, @suspect-way
+rule phrase.register 0.2 en wording
+  all register, @suspect-way
+rule phrase.reply-to 0.03 en wording
+  all reply to, @suspect-way
+rule phrase.required 0.18 en wording
+  all required, @suspect-way
+rule phrase.resolve 0.2 en wording
+  all resolve, @suspect-way
+rule phrase.restriction 0.2 en wording
+  all restriction, @suspect-way
+rule phrase.return 0.2 en wording
+  all return, @suspect-way
+rule phrase.reward 0.2 en wording
+  all reward, @suspect-way
+rule phrase.right 0.06 en wording
+  all right, @suspect-way
+rule phrase.risk 0.2 en wording
+  all risk, @suspect-way
+rule phrase.security 0.15 en wording
+  all security, @suspect-way
+rule phrase.send 0.2 en wording
+  all send, @suspect-way
+rule phrase.shipping 0.05 en wording
+  all shipping, @suspect-way
+rule phrase.shopping 0.2 en wording
+  all shopping, @suspect-way
+rule phrase.show 0.2 en wording
+  all show, @suspect-way
+rule phrase.sms 0.03 en wording
+  all sms, @suspect-way
+rule phrase.speak 0.2 en wording
+  all speak, @suspect-way
+rule phrase.speak-to 0.12 en wording
+  all speak to, @suspect-way
+rule phrase.support 0.09 en wording
+  all support, @suspect-way
+rule phrase.suspended 0.18 en wording
+  all suspended, @suspect-way
+rule phrase.system 0.2 en wording
+  all system, @suspect-way
+rule phrase.tax 0.08 en wording
+  all tax, @suspect-way
+rule phrase.tax-refund 0.09 en wording
+  all tax refund, @suspect-way
+rule phrase.terminated 0.04 en wording
+  all terminated, @suspect-way
+rule phrase.the-delivery 0.05 en wording
+  all the delivery, @suspect-way
+rule phrase.the-new 0.15 en wording
+  all the new, @suspect-way
+rule phrase.these 0.09 en wording
+  all these, @suspect-way
+rule phrase.they 0.2 en wording
+  all they, @suspect-way
+rule phrase.to-claim 0.15 en wording
+  all to claim, @suspect-way
+rule phrase.to-continue 0.15 en wording
+  all to continue, @suspect-way
+rule phrase.to-receive 0.2 en wording
+  all to receive, @suspect-way
+rule phrase.to-unlock 0.09 en wording
+  all to unlock, @suspect-way
+rule phrase.to-update 0.08 en wording
+  all to update, @suspect-way
+rule phrase.today 0.07 en wording
+  all today, @suspect-way
+rule phrase.trading 0.07 en wording
+  all trading, @suspect-way
+rule phrase.transit 0.12 en wording
+  all transit, @suspect-way
+rule phrase.try 0.19 en wording
+  all try, @suspect-way
+rule phrase.uk 0.05 en wording
+  all uk, @suspect-way
+rule phrase.unable 0.16 en wording
+  all unable, @suspect-way
+rule phrase.unable-to 0.16 en wording
+  all unable to, @suspect-way
+rule phrase.unknown 0.2 en wording
+  all unknown, @suspect-way
+rule phrase.unlock 0.2 en wording
+  all unlock, @suspect-way
+rule phrase.unlock-your 0.1 en wording
+  all unlock your, @suspect-way
+rule phrase.update-your 0.09 en wording
+  all update your, @suspect-way
+rule phrase.updated 0.2 en wording
+  all updated, @suspect-way
+rule phrase.ur 0.19 en wording
+  all ur, @suspect-way
+rule phrase.usd 0.12 en wording
+  all usd, @suspect-way
+rule phrase.vehicle 0.14 en wording
+  all vehicle, @suspect-way
+rule phrase.verification 0.06 en wording
+  all verification, @suspect-way
+rule phrase.verify 0.13 en wording
+  all verify, @suspect-way
+rule phrase.verify-your 0.04 en wording
+  all verify your, @suspect-way
+rule phrase.waiting 0.2 en wording
+  all waiting, @suspect-way
+rule phrase.waiting-for 0.04 en wording
+  all waiting for, @suspect-way
+rule phrase.weekly 0.2 en wording
+  all weekly, @suspect-way
+rule phrase.who 0.11 en wording
+  all who, @suspect-way
+rule phrase.yesterday 0.19 en wording
+  all yesterday, @suspect-way
+rule phrase.you-visit 0.08 en wording
+  all you visit, @suspect-way
+rule phrase.your-bank 0.2 en wording
+  all your bank, @suspect-way
+rule phrase.your-bill 0.16 en wording
+  all your bill, @suspect-way
+rule phrase.your-delivery 0.2 en wording
+  all your delivery, @suspect-way
+rule phrase.your-details 0.2 en wording
+  all your details, @suspect-way
+rule phrase.your-information 0.2 en wording
+  all your information, @suspect-way
+rule phrase.your-item 0.04 en wording
+  all your item, @suspect-way
+rule phrase.your-last 0.2 en wording
+  all your last, @suspect-way
+rule phrase.your-mobile 0.07 en wording
+  all your mobile, @suspect-way
+rule phrase.your-name 0.2 en wording
+  all your name, @suspect-way
+rule phrase.your-number 0.2 en wording
+  all your number, @suspect-way
+rule phrase.your-parcel 0.08 en wording
+  all your parcel, @suspect-way
+rule phrase.zip 0.04 en wording
+  all zip, @suspect-way

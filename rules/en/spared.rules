@@ -12,6 +12,7 @@ list care
   (call | ring | phone) me | leak* | flood* | burst | fire | smoke | alarm | gas (smell | odor) | carbon monoxide | boil | outage | power cut
   evacuat* | shelter | tornado | hurricane | wildfire | storm | 911 | 999 | recall* | missing (person | child | adult) | funeral | towed
   donor* | blood drive | home (health | care) | hearing aid* | eye (test | exam) | ems | cpap | wheelchair | flu | vaccin*
+  hearing | jury service | attorney | solicitor | need for ..1 (negative | positive | platelets)
 
 list threat-to-life
   (we | i) (have | got | ve got | took | are holding | have got) your (daughter | son | wife | husband | mother | father | mom | mum | dad | child | kid | kids | grandson | granddaughter | grandchild | sister | brother | family | girl | boy | nephew | niece)
@@ -22,3 +23,6 @@ list threat-to-life
   never see (her | him | them | your) | see (her | him | them | your) ..3 (alive | again) | (burn | torch) ..2 (house | home) | know where you live
   (end | take) (my | your) (life | own life) | suicid* | (cut | break) ..2 (finger* | legs | throat) | in pieces | body bag
   evacuate | evacuation (order | warning) | (take | seek) (shelter | cover) | shelter in place | active shooter | life threatening | fall detected
+
+list medical-supply
+  your ..1 (medication* | medicine* | prescription* | insulin | oxygen | refill)

@@ -5,15 +5,17 @@ list account
   suscripcion | membresia | fondos | servicios | dispositivo | linea | contrasena | app | tdc | plastico
 
 list locked
-  suspend* | suspension | desactiv* | inhabilit* | deshabilit* | restring* | restriccion* | limitad* | congel* | comprometid*
-  retenid* | paralizad* | hackead* | clonad* | inactiv* | eliminad* | eliminacion | vulnerad* | de baja | en pausa | pausad* | cierre | inoperativ* | piratead* | en espera | bloqu*
+  suspend* | suspension* | suspencion | desactiv* | inhabilit* | deshabilit* | restring* | restriccion* | limitad* | congel* | comprometid*
+  retenid* | paralizad* | hackead* | clonad* | inactiv* | eliminad* | eliminacion | vulnerad* | de baja | en pausa | pausad* | cierre | inoperativ* | piratead* | intervenid* | en espera | bloqueo* | bloquead* | bloquear* | bloqueamos
 
 list account-locked
   (ahorros | dinero | fondos) ..3 en (riesgo | peligro)
   @locked ..4 (cuenta | cuentas | cta | tarjeta | tarjetas | acceso | usuario | banca | perfil | clave)
   @locked ..1 (temporal* | preventiv* | permanente* | definitiv*) | (temporalmente | preventivamente) @locked
-  (cuenta | tarjeta | clave | firma | acceso | usuario) ..5 (cancelad* | cerrad* | caduc* | expirad* | en riesgo | en revision | anulad*)
+  (cuenta | clave | firma | acceso | usuario) ..4 (caduc* | expirad*)
+  (cuenta | tarjeta | clave | firma | acceso | usuario) ..5 (cancelad* | cerrad* | en riesgo | en revision | anulad*)
   no (puede | podra | podras | puedes) (utilizar | usar | acceder | operar)
+  (problema | incidencia | error) (en | con) (su | tu) (cuenta | tarjeta | acceso)
 
 list lock-threat
   (evit* | prevenir | impedir) ..4 (@locked | cancelacion | perdida | perder | interrupcion | baja)
@@ -24,24 +26,28 @@ list strange-activity
   (actividad* | movimiento* | acceso* | inicio | sesion | operacion* | cargo* | compra* | transaccion* | intento* | conexion | uso | dispositivo | ingreso | transferencia* | pago) ..4 (inusual* | sospechos* | irregular* | fraudulent* | extran* | anomal* | indebid* | desconocid* | no (autorizad* | reconocid* | habitual*))
   (por | motivos de | razones de | medidas de | falta de) ..1 seguridad | (problema | fallo | brecha | incidencia) de seguridad
   alguien ..4 (intent* | acced* | entr* | ingres* | uso | usando | inicio | pidio) | (detect* | notado) ..4 (problema | error | fraude | anomalia* | incidencia | irregularidad*)
+  vaciando ..2 cuenta | robaron su identidad | suplantacion
 
 list new-device
   (nuevo | otro) (dispositivo | beneficiario | destinatario | equipo | inicio | acceso | terminal) | dispositivo ..5 (nuevo | conect* | vincul* | registr* | agreg* | asociad*)
   (inicio | iniciado | iniciaron) ..1 sesion ..2 (desde | en) | (accedido | acceso | conectado) ..4 desde
   (cambio | cambiado | cambiar | restablec*) ..2 (contrasena | clave | correo | telefono) | (duplicado | portabilidad | cambio) de ..1 (sim | linea | numero)
   (vinculad* | agregad* | anadid*) ..3 (nueva | nuevo | otro)
+  (agreg* | anad* | alta de) ..2 (destinatario | beneficiario) | (modificad* | aumentad*) ..2 limite
 
 list not-you
-  (no | sino) ..1 (fue | fuiste | ha sido | has sido | es | eres | era) (usted | ud | tu | vos) | si no (fuiste | has sido | ha sido)
-  (no | sino) ..2 (reconoc* | autoriz* | realiz* | solicit* | hizo | hiciste | pidio | pediste | efectu* | compro | ordeno) | desconoce*
-  si (fue | es) un error | (fue | fuiste | ha sido | has sido) (usted | tu | vos)
+  (no | sino) (fue | fuiste | ha sido | has sido | es | era) (usted | ud | vos) | (no | sino) (fuiste | has sido | eres) tu | si no (fuiste | has sido | ha sido)
+  (no | sino) ..2 (reconoc* | autoriz* | realiz* | solicit* | hizo | hiciste | pidio | pediste | pedido | hecho | reserv* | contrato | conoce | efectu* | compro | ordeno) | desconoce*
+  si (fue | es) un error | (fue | ha sido) usted | (fuiste | has sido) (tu | vos)
   de no ser (asi | usted) | no (ha | has) sido (usted | tu) | desconocer*
+  no es (suya | suyo | tuya | tuyo)
 
 list cancel-charge
-  para ..1 (cancel* | anul* | deten* | revert* | rechaz* | disput* | frenar* | extornar | reversar)
+  para ..1 (cancel* | anul* | deten* | revert* | rechaz* | disput* | frenar* | paraliz* | extornar | reversar)
   cancelal* | cancelel* | anulal* | anulel* | cancelarl* | anularl* | (cancele | anule | cancela | anula) (aqui | en | ya | ahora | la | el)
   (cancel* | reembolso* | anul*) ..3 (llam* | ingres* | marque | comuniqu*)
   anulaciones | cancelaciones | para (desistir | desconocer* | darse de baja del) | anule | (recuperar | recupere) el importe
+  tramitar la baja | (pida | solicite) ..1 (reintegro | reversion | devolucion | reembolso)
 
 list charged
   (pago | compra | cargo | cobro | transferencia | retiro | retirada | operacion | transaccion | bizum | giro | pedido | debito) ..7 @money
@@ -58,7 +64,7 @@ list verify-details
   no ..2 (podido | pudimos | pudo | podemos) (verificar | validar | confirmar)
 
 list restore-access
-  reactiv* | desbloque* | restablec* | reestablec* | restaur* | rehabilit* | (activarl* | activel* | actival* | habilitarl* | recuperarl*)
+  reactiv* | desbloque* | restablec* | reestablec* | restaure | restaurar* | restaurel* | rehabilitar* | (activarl* | activel* | actival* | habilitarl* | recuperarl*)
   (recuper* | proteg* | protej* | asegur* | activ* | habilit*) ..2 (cuenta | acceso | fondos | tarjeta | usuario)
 
 list sign-in
@@ -76,3 +82,6 @@ list device-infected
 
 list bank-word
   banco | banca | bancari* | caja (rural | de ahorros) | tarjeta de (credito | debito)
+
+list asks-sign-in
+  (verifi* | confirm* | valid* | comprueb* | autenti* | revalid*) ..3 (identidad | cuenta | credenciales | usuario | acceso | titularidad | dispositivo | tarjeta)

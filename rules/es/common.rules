@@ -14,13 +14,14 @@ list spelt-digit
 
 list urgent
   urgente | urgentemente | urge | con urgencia | inmediatamente | inmediato | inmediata | cuanto antes | lo antes posible
-  sin demora | a la brevedad | ultimo aviso | aviso final | ultima (advertencia | notificacion) | ahora mismo
+  sin demora | a la brevedad | ahora mismo
 
 list hurry
   (llam* | marque | pague | paga | reclam* | verifi* | confirm* | actue | actua | activ* | acced* | ingres*) ..3 (ya | ahora | hoy)
   (en | dentro de | antes de | plazo de | proximas | tiene | tienes) ..2 (<digits> (horas | h | hrs | minutos) | 24h | 48h | 24hs | 24hrs)
   (vence* | expira* | caduca* | termina | cierra) ..1 (hoy | pronto | manana) | hoy mismo | ultima oportunidad | ultimo (dia | intento) | accion requerida
   a medianoche | rapido | me corre prisa
+  ultimo aviso | aviso final | ultima (advertencia | notificacion)
 
 list alarm-heading
   <start> ..3 (alerta | aviso | atencion | importante | notificacion* | advertencia | comunicado)
@@ -45,14 +46,16 @@ list asks-answer
 list reopen-trick
   (respond* | envie | envia | conteste | escriba) ..2 (y | 1 | si | s) ..12 (reabr* | (vuelva | vuelve | volver) a abrir* | salga | abra ..3 nuevo)
   (vuelva | vuelve | volver) a abrir* ..4 (mensaje | sms | enlace) | (copie | copia | pegue | pega) ..5 (safari | navegador) | (activar | habilitar) el enlace
+  (respond* | conteste | envie) (y | 1) ..4 (enlace | link)
 
 list asks-secret
-  !(nunca | no | jamas | ni) ..5 (respond* | envie* | envia | enviame | mande* | manda* | proporcion* | facilit* | indique | indica | dicte | lea | diga | dime | dame | confirm* | necesit* | pasa* | reenvi* | tenga | digite | con | comparta | comparti | escrib*) ..6 @secret
+  !(nunca | no | jamas | ni) ..5 (respond* | envie* | envia | enviame | mande* | manda* | proporcion* | facilit* | indique | indica | dicte | lea | diga | dime | dame | confirm* | necesit* | pasa* | reenvi* | tenga | digite | comparta | mande | dicta* | comparti | escrib*) ..6 @secret
   (codigo | clave) ..10 (me lo (dice | dices | pasa | pasas | manda | mandas | reenvias) | pasamelo | reenviamelo | dimelo)
   (codigo | clave) ..10 me lo ..1 (pas* | mand* | envi* | dec* | dic*)
+  (llam* | marque) ..3 con su tarjeta | tenga ..3 tarjeta* | dicte su tarjeta | (usuario | tarjeta) y (contrasena | clave | pin | nip)
 
 list secret
-  nip | cvv | contrasena | (su | tu | la | sus | tus) (clave | claves | pin | token) | (su | tu | de) seguro social | frase (semilla | de recuperacion)
+  (12 | 24) palabras | clave de ..2 (banco | tarjeta) | nip | cvv | contrasena | (su | tu | la | sus | tus) (clave | claves | pin | token) | (su | tu | de) seguro social | frase (semilla | de recuperacion)
   numero de ..1 (tarjeta | ruta | medicare | beneficiario) | datos (bancarios | de ..1 tarjeta) | (<digits> | seis) digitos | codigo ..3 (recib* | lleg* | enviamos | verificacion)
   foto de ..2 (id | dni | ine | tarjeta | licencia | pasaporte | cedula | identificacion)
   iban | coordenadas | (<digits> | seis) (cifras | numeros) | numeros de atras | (su | tu) social

@@ -2,7 +2,8 @@
 
 list parcel
   paquete | paquetes | envio | envios | entrega | pedido | encomienda | paqueteria | mercancia | articulo | articulos | guia | bulto
-  caja | maleta | maletas | repartidor
+  (la | una) caja | maleta | maletas | repartidor
+  expedicion
 
 list parcel-stuck
   @parcel ..7 (retenid* | detenid* | detuvo | suspendid* | bloquead* | devuelt* | devolver* | paralizad* | fallid* | incautad* | en espera | en aduana*)
@@ -27,3 +28,4 @@ list rebook
 list parcel-notice
   (su | tu | sus | tus | un | el | 1 | <digits>) (paquete | paquetes | envio | encomienda)
   (su | tu) pedido ..3 (camino | entregar* | lleg* | enviado)
+  (el | su | tu) pedido ..3 (salio | enviado | camino) | punto de recogida | recogida disponible

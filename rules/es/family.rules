@@ -12,6 +12,7 @@ list phone-lost
   (rompio | roto | perdi | perdido | robaron | robado | cayo | caido | mojo | dano | estrope* | descompuso) ..2 (telefono | movil | celular | cel | celu)
   (telefono | movil | celular | el) de (un | una) (amig* | companer*) | (telefono | movil | celular | numero) prestado
   el otro ..4 (agua | rompio | perdi | robaron)
+  (el | mi) (otro | anterior | viejo) ..3 (no (funciona | sirve | va) | roto) | (sin | quede sin) (telefono | movil | cel | celular) | echo a perder
 
 list new-number
   (nuevo | otro) (numero | num | telefono | movil | celular | cel) | (numero | telefono | movil | celular) (nuevo | temporal | provisional) | (cambie | cambiado) ..2 (numero | telefono | celular | movil)
@@ -22,6 +23,7 @@ list asks-money
   (prest* | mand* | envi* | transf* | deposit* | pas* | gir* | haces | hacer* | hazme) ..3 (dinero | plata | lana | @money | <digits> | bizum | zelle | transferencia)
   (te | se) (lo | los | la) (devuelvo | regreso | pago | repongo) | no puedo ..4 (banco | banca | cuenta) | fianza
   (tengo | hay) que pagar | (ayud* | ayuda) ..2 un pago | app del banco | (piden | falta pagar) ..1 (<digits> | <amount>) | dolares ..8 circulacion | circulacion ..2 dolares
+  transferirme | transferime | consignar* | adelantarme* | (necesito | ocupo) ..2 bizum | te devuelvo | urge pagar
 
 list asks-favour
   (necesito | ocupo | hacer* | haces | pedir*) ..2 (favor | ayuda) | me (ayudas | ayuda | puedes ayudar) | es (urgente | importante) | me urge
@@ -29,6 +31,7 @@ list asks-favour
 
 list text-me
   escribeme | escribame | hablame | contestame | contactame | (mandame | enviame | manda | envia) ..2 (mensaje | whatsapp | wasap | whats) | (puedes | podes) (escribir* | hablar*)
+  me (mandas | envias | escribes) ..2 (whatsapp | mensaje | wasap) | contesta
 
 list in-trouble
   (estoy | tuve | tengo | me) ..3 (lio | apuro* | problema* | accidente | detenid* | detuvieron | arrestaron | preso | varad* | choque | asaltaron | carcel | aduana)

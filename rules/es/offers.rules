@@ -1,9 +1,10 @@
 # Prizes, points, refunds, loans, jobs and investments.
 
 list won
-  ganador* | ganaste | ganado | gano | agraciad* | premiad* | afortunad* | (sido | fue | fuiste | resulto | resultaste | saliste) (seleccionad* | elegid* | escogid* | sortead*)
+  ganador* | ganaste | (ha | has) ganado | (usted | numero | celular | linea) gano | gano (un | una | @money) | agraciad* | premiad* | afortunad* | (sido | fue | fuiste | resulto | resultaste | saliste) (seleccionad* | elegid* | escogid* | sortead*)
   loteria | (primer | segundo | tercer) (lugar | premio | puesto)
   (te | le) ha tocado | (le | te) (premia | premian | premiamos) | favorecid* | resultados del sorteo | (nombre | numero) ..5 sorteo
+  obtuviste ..3 lugar | (lugar | puesto) en ..1 sorteo | ganaron
 
 list congratulations
   felicidades | felicitaciones | enhorabuena | felicita* | buenas noticias
@@ -12,11 +13,11 @@ list gift
   premio | premios | regalo | regalos | recompensa* | obsequio | sorteo | vale | cupon | sorpresa | bono
 
 list claim
-  reclam* | canje* | redim* | cobrarl* | cobrel* | cobral* | (recoja | recoge | cobre | cobra | reciba | recibir | cobrar | obtenga | solicite) (su | tu | el) | recibirl* | confirmal* | confirmel*
+  reclame* | reclama | reclamal* | reclamar* | canje* | redim* | cobrarl* | cobrel* | cobral* | (recoja | recoge | cobre | cobra | reciba | recibir | cobrar | obtenga | solicite) (su | tu | el) | recibirl* | confirmal* | confirmel*
   sin reclamar | no (has | ha) recogido
 
 list points-expiring
-  (puntos | millas) ..9 (venc* | expir* | caduc* | perder*) | (venc* | expir* | caduc*) ..3 puntos
+  (puntos | millas) ..9 (venc* | expir* | caduc* | perder* | pierden) | (venc* | expir* | caduc*) ..3 puntos
 
 list thanks-for-paying
   (factura | pago | recibo) ..5 (pagad* | procesad* | recibid*) ..12 (regalo | premio | obsequio | recompensa)
@@ -25,18 +26,20 @@ list thanks-for-paying
 list money-waiting
   (reembolso | devolucion | reintegro | compensacion | indemnizacion | deposito | fondos | giro | remesa | dinero | transferencia) ..7 (pendiente* | disponible* | aprobad* | esperando | sin reclamar | retenid* | listo)
   (reembolso | devolucion | reintegro | compensacion | reembolsar*) ..3 @money | saldo a favor | (le | te) (debemos | enviaron | envio | ha enviado) ..2 (@money | dinero | bizum)
-  (recibido | recibiste | recibio | recepcion) ..3 (transferencia | bizum | @money | pago)
   (tiene | tienes) un credito de @money | (localizado | encontrado | recuperado) @money | (por error | sin querer) ..12 (devolv* | regres*)
+  (depositamos | mande | envie | enviado | hecho | consignacion) ..6 (por error | sin querer | equivocacion)
 
 list loan-offer
   (prestamo* | credito) ..6 (aprobad* | preaprobad* | autorizad* | listo | concedid*) | (aprobad* | preaprobad* | autoriza) ..4 (@money | prestamo*)
   sin ..1 (aval | buro | papeles | nomina | credito | asnef) | (perdon | condonacion | alivio | eliminacion | cancelacion) de ..1 (prestamo* | deuda*) | ofrezco prestamo*
   (borra* | elimina* | cancela* | perdona*) ..6 deudas | aun con asnef
+  autoriz* ..2 (credito | prestamo) | perdon ..2 prestamos
 
 list advance-fee
   (cuota | tarifa | gastos | deposito | fianza | comision | pago | seguro) ..1 (apertura | gestion | tramite | liberacion | activacion | garantia | procesamiento | unica | inscripcion | notari*)
   solo (pague | paga | cubra | falta) | para liberar*
   por adelantado | anticipo | adelantar | tiempo compartido | (cubra | cubre) ..2 (tramite | impuesto* | envio | manejo | gastos) | depositando | solo (faltan | hay que pagar)
+  deposite ..3 (fianza | apertura | gestion | tramite) | cubra (el | la | los) | pague solo
 
 list job-offer
   (trabaj* | empleo* | puesto* | vacante* | emplead* | personal) ..4 (desde (casa | su casa | tu casa | el (movil | celular)) | remoto | (tiempo | jornada) parcial | medio tiempo | media jornada | en linea | online)
@@ -54,6 +57,7 @@ list investment
   (grupo | senales | plataforma | club | mentor | experto | bot) ..3 (cripto* | bitcoin* | forex | trading | inversion* | bolsa | acciones) | (invierta | invierte | invirtiendo | invertir) ..4 (@money | cripto* | bitcoin*)
   sin riesgo | recuper* ..4 (perdid* | estafad* | robad* | inversion) | (sus | tus) (bitcoin* | criptomonedas)
   grupo vip | (accion | acciones) que subir* | cuenta de (trading | inversion) | (gano | ganamos) <digits> (semanal | mensual | diario) | (invers* | invier*) ..10 (asegurad* | garantizad*)
+  con @money (recib* | gan*) @money | (cero | sin) riesgo | duplicamos (tu | su) (dinero | inversion)
 
 list inheritance
   (una | su | tu) herencia | hereder* | difunt* | mismo apellido | (donar* | donacion | repartir) ..6 millones | millones de (dolares | euros)
@@ -61,7 +65,6 @@ list inheritance
 
 list message-waiting
   (nuevo | 1 | un) ..1 (mensaje | correo | buzon) de voz | (nueva | una | 1) (notificacion | comunicacion | citacion) ..2 (pendiente | disponible | electronica | importante | judicial)
-  eres tu ..3 (video | foto)
   (mensaje | nota) de voz ..4 (escuch* | nuevo | pendiente)
 
 list chat-app

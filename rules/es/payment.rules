@@ -8,11 +8,13 @@ list toll-owed
   (@owed | pag* | liquid* | evasion | saldo) ..5 (peaje* | telepeaje | autopista | caseta*)
   (peaje* | telepeaje) ..5 (@owed | pendiente* | saldo | factura | aviso | infraccion | cargo)
   carril (expreso | express)
+  deuda tag | transponder | cruce del puente
 
 list fine-owed
   (multa* | sancion* | infraccion* | comparendo* | boleta | citacion) ..5 (trafico | transito | estacionamiento | aparcamiento | velocidad | pendiente* | @owed | vehiculo)
   (pag* | abon* | liquid* | tiene | tienes | dispone) ..4 (multa* | sancion* | infraccion* | comparendo*) | fotomulta*
   (factura | ticket | deuda) de (estacionamiento | aparcamiento | parqueo) | zona azul | luz roja | foto deteccion | (multa | sancion) de @money | notifica* ..2 infraccion
+  radar ..6 vehiculo | denuncia por ..2 (estacionamiento | velocidad) | sera multad*
 
 list penalty-threat
   (accion | acciones | proceso | medidas | via | cobro) (legal* | judicial* | ejecutiv* | coactiv* | juridic*) | embarg* | demanda | apremio | confisca* | decomis*
@@ -24,6 +26,7 @@ list cut-off
   (luz | electric* | gas | agua | energia | suministro | servicio | contador | medidor) ..7 (corte | cortad* | cortar* | desconect* | desconexion* | suspend* | precint*)
   (corte | desconexion* | cortar* | precint*) ..3 (luz | gas | agua | energia | suministro | servicio | contador) | orden de (corte | desconexion)
   (cancelar* | suspender*) el suministro
+  (cortamos | cortaremos | cortaran) ..3 (impago | luz | servicio) | retirar su (contador | medidor) | servicio ..2 interrumpid*
 
 list within-the-hour
   (en | dentro de) ..2 (30 | 45 | 60 | 20 | 15 | 40 | 90) (min | minutos) | (en | dentro de) ..1 (1 | 2 | una | dos) (hora | horas)
@@ -42,14 +45,14 @@ list pay-demand
 list auto-renewed
   (suscripcion | plan | membresia | proteccion | licencia | antivirus | seguro) ..7 (renov* | renuev* | cobrad* | cobrara | activad*)
   renovacion ..4 (automatica | @money | procesada | exitosa) | (renovamos | renovo | renovado) ..3 (suscripcion | plan | membresia)
-  gracias por ..1 (compra | pedido | orden | pago | renov*) | (pedido | orden | compra) ..4 (confirmad* | realizad*) | (factura | recibo) ..8 @money
+  gracias por ..1 (compra | pedido | orden | pago | renov*) | (pedido | orden | compra) ..4 (confirmad* | realizad*) | (factura | recibo) ..6 (pagada | pagado | cobrad*)
   renov* automaticamente | (suscripcion | membresia) ..7 @money
 
 list dear-item
   televisor | portatil | tarjeta* de regalo | cripto* | bitcoins | consola
 
 list refund-line
-  reembols* | devolucion | reintegro | cancelacion
+  reembols* | devolucion | el reintegro | cancelacion
 
 list warranty
   garantia ..4 (vehiculo | auto | carro | coche) ..6 (expir* | venc* | caduc*)

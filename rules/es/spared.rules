@@ -11,6 +11,7 @@ list care
   llameme | llamame | marqueme | marcame | fuga | gotera | inunda* | incendio | fuego | humo | alarma | olor a gas | monoxido | hervir | apagon
   evacu* | refugio | albergue | tornado | huracan | sismo | tormenta | 112 | desaparecid* | funeral | grua
   donar sangre | donante* | ven a donar | enferm* | audifono* | andadera | silla de ruedas | gripe
+  audiencia | abogad* | firma de | me llame
 
 list threat-to-life
   (tenemos | tengo | nos llevamos | levantamos | agarramos) a (su | tu | sus | tus) (hij* | espos* | marido | mujer | madre | padre | mama | papa | niet* | herman* | familia* | sobrin* | nin*)
@@ -19,3 +20,6 @@ list threat-to-life
   (volver* | vuelve* | vuelva*) a ver* ..2 (vida | viva | vivo | hij* | niet*) | (no | nunca) (la | lo) (vuelve* | volver*) a ver | (verl* | ver) ..3 (con vida | viva | vivo) | quem* ..2 (casa | negocio) | (se | sabemos) donde (vives | vive)
   quitarme la vida | suicid* | cort* ..2 (dedo* | oreja | cuello) | en pedazos
   evacue* | orden de evacuacion | (busque | busca) refugio | tirador activo | peligro de muerte | caida detectada
+
+list medical-supply
+  (su | tu | sus | tus) (medicament* | medicina* | medicacion | receta* | insulina | oxigeno)

@@ -13,7 +13,7 @@ rule strong-lure.brand-call 0 wording
   all @strong-lure, @callback, @organisation
 rule account-lure.call 0 bank accountProblem
   all @account-lure, @callback
-rule account-lure.brand-call 0.09 bank accountProblem
+rule account-lure.brand-call 0.14 bank accountProblem
   all @account-lure, @callback, @organisation
 rule delivery-lure.call 0 delivery deliveryProblem
   all @delivery-lure, @callback
@@ -21,9 +21,9 @@ rule delivery-lure.brand-call 0 delivery deliveryProblem
   all @delivery-lure, @callback, @organisation
 rule official-lure.call 0 payment authority
   all @official-lure, @callback
-rule official-lure.brand-call 0.22 payment authority
+rule official-lure.brand-call 0.24 payment authority
   all @official-lure, @callback, @organisation
-rule offer-lure.call 0 prize
+rule offer-lure.call 0.13 prize
   all @offer-lure, @callback
 rule offer-lure.brand-call 0 prize
   all @offer-lure, @callback, @organisation
@@ -32,27 +32,40 @@ rule offer-lure.brand-call 0 prize
 # Names an organisation, and gives a number that is not one of its own
 rule bank-brand.call 0 max=0.35 callbackNumberPattern bank callback
   all @bank-brand, @callback
-rule shop-brand.call 0 max=0.35 callbackNumberPattern callback
+rule shop-brand.call 0.23 max=0.35 callbackNumberPattern callback
   all @shop-brand, @callback
-rule courier-brand.call 0.2 max=0.35 callbackNumberPattern delivery callback
+rule courier-brand.call 0.22 max=0.35 callbackNumberPattern delivery callback
   all @courier-brand, @callback
 rule official-brand.call 0 max=0.35 callbackNumberPattern payment callback
   all @official-brand, @callback
 rule service-brand.call 0 max=0.35 callbackNumberPattern payment callback
   all @service-brand, @callback
 
+# The kind of line. An organisation gives neither a mobile nor a number abroad.
+rule callback.premium 0.41 min=0.25 callbackNumberPattern callback
+  all <premium-phone>, @callback
+rule callback.premium-with-lure 0.15 min=0.15 callbackNumberPattern callback
+  all <premium-phone>, @callback, @lure
+rule callback.mobile-with-lure 0.17 callbackNumberPattern callback
+  all <mobile-phone> | <foreign-phone>, @callback, @strong-lure | @charged | @cancel-charge | @cut-off
+rule callback.not-toll-free 0 callbackNumberPattern callback
+  all @callback, @bank-brand | @shop-brand | @official-brand, @strong-lure | @cancel-charge
+  none <toll-free-phone>
+rule callback.toll-free-with-lure 0.11 callbackNumberPattern callback
+  all <toll-free-phone>, @callback, @offer-lure | @official-lure | @auto-renewed | @arrest-threat
+
 # The fake invoice: a charge, and a line to call to undo it
 rule fake-invoice.call 0 payment unknownCharge
   all @auto-renewed | @charged | @dear-item, @cancel-charge | @refund-line | @not-you, @callback
-rule shop-not-you.call 0.27 payment unknownCharge
+rule shop-not-you.call 0 payment unknownCharge
   all @not-you | @cancel-charge, @shop-brand, @callback
 rule fake-shop-invoice.call 0.13 payment unknownCharge
   all @money, @shop-brand, @callback
-rule cut-off-today.call 0 payment debt
+rule cut-off-today.call 0.16 payment debt
   all @cut-off, @within-the-hour | @hurry | @pay-demand, @callback
-rule pay-or-else.call 0.46 payment debt
+rule pay-or-else.call 0.38 payment debt
   all @arrest-threat | @penalty-threat, @owed | @pay-demand | @fine-owed | @toll-owed, @callback
-rule locked-and-restore.call 0.77 bank accountProblem
+rule locked-and-restore.call 0.44 bank accountProblem
   all @account-locked, @restore-access | @verify-details | @hurry, @callback
-rule prize-to-claim.call 0.69 prize
+rule prize-to-claim.call 0.37 prize
   all @won | @gift | @money-waiting | @benefit-offer, @claim, @callback

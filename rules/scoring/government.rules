@@ -4,34 +4,34 @@ rule benefit-offer.link 0 payment authority
   all @benefit-offer, @open-link
 rule benefit-offer.suspect-link 0 payment authority
   all @benefit-offer, @suspect-link
-rule benefit-offer.call 0.06 payment authority
+rule benefit-offer.call 0.03 payment authority
   all @benefit-offer, @callback
 
-rule eligible.link 0.13 prize
+rule eligible.link 0.22 prize
   all @eligible, @open-link
-rule eligible.suspect-link 0.04 prize
+rule eligible.suspect-link 0 prize
   all @eligible, @suspect-link
-rule eligible.call 0 prize
+rule eligible.call 0.09 prize
   all @eligible, @callback
 
-rule arrest-threat.link 0.73 payment authority
+rule arrest-threat.link 0.66 payment authority
   all @arrest-threat, @open-link
-rule arrest-threat.call 0.14 payment authority
+rule arrest-threat.call 0.17 payment authority
   all @arrest-threat, @callback
 
 rule papers-at-risk.link 0 authority
   all @papers-at-risk, @open-link
-rule papers-at-risk.suspect-link 0.36 authority
+rule papers-at-risk.suspect-link 0.39 authority
   all @papers-at-risk, @suspect-link
 rule papers-at-risk.call 0 authority
   all @papers-at-risk, @callback
 
-rule health-bait.link 0.32 authority
+rule health-bait.link 0.27 authority
   all @health-bait, @open-link
-rule health-bait.suspect-link 0.25 authority
+rule health-bait.suspect-link 0.24 authority
   all @health-bait, @suspect-link
-rule health-bait.call 0 authority
+rule health-bait.call 0.03 authority
   all @health-bait, @callback
 
-rule official-title.call 0.06 authority
+rule official-title.call 0.16 authority
   all @official-title, @callback

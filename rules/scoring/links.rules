@@ -11,148 +11,148 @@ rule link.odd 0 urlDomain oddLink
   all @odd-link
 
 # Posing as an organisation
-rule link.name-in-host 0.64 min=0.4 urlDomain imitatedName
+rule link.name-in-host 0.76 min=0.4 urlDomain imitatedName
   all <name-in-host>, @open-link
-rule link.name-in-host.with-lure 0.2 min=0.2 urlDomain imitatedName
-  all <name-in-host>, @open-link, @lure
-rule link.weak-name-in-host 0.38 urlDomain imitatedName
+rule link.name-in-host.with-lure 0.23 min=0.2 urlDomain imitatedName
+  all <name-in-host>, @suspect-link, @lure
+rule link.weak-name-in-host 0.68 urlDomain imitatedName
   all <weak-name-in-host>, @open-link
-rule link.weak-name-in-host.with-lure 0.17 urlDomain imitatedName
-  all <weak-name-in-host>, @open-link, @lure
+rule link.weak-name-in-host.with-lure 0 urlDomain imitatedName
+  all <weak-name-in-host>, @suspect-link, @lure
 rule link.name-as-domain 0 urlDomain imitatedName
   all <name-as-domain>, @open-link
 rule link.name-as-domain.with-lure 0 urlDomain imitatedName
-  all <name-as-domain>, @open-link, @lure
+  all <name-as-domain>, @suspect-link, @lure
 rule link.near-name 0.2 min=0.2 urlDomain imitatedName
   all <near-name>, @open-link
 rule link.near-name.with-lure 0.25 min=0.25 urlDomain imitatedName
-  all <near-name>, @open-link, @lure
+  all <near-name>, @suspect-link, @lure
 rule link.fake-ending 0.4 min=0.4 urlDomain imitatedName
   all <fake-ending>, @open-link
 rule link.fake-ending.with-lure 0.2 min=0.2 urlDomain imitatedName
-  all <fake-ending>, @open-link, @lure
+  all <fake-ending>, @suspect-link, @lure
 rule link.user-info 0.6 min=0.6 urlDomain imitatedName
   all <user-info>, @open-link
-rule link.user-info.with-lure 0.16 urlDomain imitatedName
-  all <user-info>, @open-link, @lure
-rule link.name-in-path 0.38 urlDomain imitatedName
+rule link.user-info.with-lure 0.18 urlDomain imitatedName
+  all <user-info>, @suspect-link, @lure
+rule link.name-in-path 0.65 urlDomain imitatedName
   all <name-in-path>, @open-link
-rule link.name-in-path.with-lure 0 urlDomain imitatedName
-  all <name-in-path>, @open-link, @lure
+rule link.name-in-path.with-lure 0.19 urlDomain imitatedName
+  all <name-in-path>, @suspect-link, @lure
 
 # Hiding who is behind it
-rule link.shortener 0.16 urlDomain hiddenLink
+rule link.shortener 0.12 urlDomain hiddenLink
   all <shortener>, @open-link
-rule link.shortener.with-lure 0.28 urlDomain hiddenLink
-  all <shortener>, @open-link, @lure
-rule link.shared-host 0.13 urlDomain hiddenLink
+rule link.shortener.with-lure 0.32 urlDomain hiddenLink
+  all <shortener>, @suspect-link, @lure
+rule link.shared-host 0.26 urlDomain hiddenLink
   all <shared-host>, @open-link
-rule link.shared-host.with-lure 0.67 min=0.2 urlDomain hiddenLink
-  all <shared-host>, @open-link, @lure
+rule link.shared-host.with-lure 0.55 min=0.2 urlDomain hiddenLink
+  all <shared-host>, @suspect-link, @lure
 rule link.chat-link 0 urlDomain hiddenLink
   all <chat-link>, @open-link
-rule link.chat-link.with-lure 0.18 urlDomain hiddenLink
-  all <chat-link>, @open-link, @lure
-rule link.ip-address 0.72 min=0.5 urlDomain hiddenLink
+rule link.chat-link.with-lure 0.16 urlDomain hiddenLink
+  all <chat-link>, @suspect-link, @lure
+rule link.ip-address 0.5 min=0.5 urlDomain hiddenLink
   all <ip-address>, @open-link
 rule link.ip-address.with-lure 0.15 urlDomain hiddenLink
-  all <ip-address>, @open-link, @lure
+  all <ip-address>, @suspect-link, @lure
 
 # Hiding from filters
 rule link.disguised-host 0.4 min=0.4 urlDomain disguise
   all <disguised-host>, @open-link
 rule link.disguised-host.with-lure 0.2 min=0.2 urlDomain disguise
-  all <disguised-host>, @open-link, @lure
+  all <disguised-host>, @suspect-link, @lure
 
 # Made up, or bought to be thrown away
-rule link.risky-ending 0.51 min=0.35 urlDomain oddLink
+rule link.risky-ending 0.42 min=0.35 urlDomain oddLink
   all <risky-ending>, @open-link
 rule link.risky-ending.with-lure 0.25 min=0.25 urlDomain oddLink
-  all <risky-ending>, @open-link, @lure
-rule link.bait-in-domain 0.03 urlDomain oddLink
+  all <risky-ending>, @suspect-link, @lure
+rule link.bait-in-domain 0 urlDomain oddLink
   all <bait-in-domain>, @open-link
 rule link.bait-in-domain.with-lure 0.1 min=0.1 urlDomain oddLink
-  all <bait-in-domain>, @open-link, @lure
-rule link.baits-in-host 0.11 urlDomain oddLink
+  all <bait-in-domain>, @suspect-link, @lure
+rule link.baits-in-host 0.38 urlDomain oddLink
   all <baits-in-host>, @open-link
-rule link.baits-in-host.with-lure 0.09 urlDomain oddLink
-  all <baits-in-host>, @open-link, @lure
-rule link.hyphens-in-host 0.77 urlDomain oddLink
+rule link.baits-in-host.with-lure 0 urlDomain oddLink
+  all <baits-in-host>, @suspect-link, @lure
+rule link.hyphens-in-host 0.51 urlDomain oddLink
   all <hyphens-in-host>, @open-link
 rule link.hyphens-in-host.with-lure 0.16 urlDomain oddLink
-  all <hyphens-in-host>, @open-link, @lure
-rule link.file-path 0.96 urlDomain oddLink
+  all <hyphens-in-host>, @suspect-link, @lure
+rule link.file-path 0.73 urlDomain oddLink
   all <file-path>, @open-link
-rule link.file-path.with-lure 0.18 urlDomain oddLink
-  all <file-path>, @open-link, @lure
+rule link.file-path.with-lure 0.17 urlDomain oddLink
+  all <file-path>, @suspect-link, @lure
 
 # Slight traits, which real links have too
 rule link.cheap-ending.with-lure 0.1 min=0.1 urlDomain unknownLink
-  all <cheap-ending>, @open-link, @lure
+  all <cheap-ending>, @suspect-link, @lure
 rule link.rare-ending.with-lure 0 urlDomain unknownLink
-  all <rare-ending>, @open-link, @lure
-rule link.dot-com.with-lure 0.19 urlDomain unknownLink
-  all <dot-com>, @open-link, @lure
+  all <rare-ending>, @suspect-link, @lure
+rule link.dot-com.with-lure 0.25 urlDomain unknownLink
+  all <dot-com>, @suspect-link, @lure
 rule link.no-www.with-lure 0 urlDomain unknownLink
-  all <no-www>, @open-link, @lure
+  all <no-www>, @suspect-link, @lure
 rule link.bait-in-subdomain.with-lure 0 urlDomain unknownLink
-  all <bait-in-subdomain>, @open-link, @lure
+  all <bait-in-subdomain>, @suspect-link, @lure
 rule link.bait-in-path.with-lure 0 urlDomain unknownLink
-  all <bait-in-path>, @open-link, @lure
-rule link.digits-in-domain.with-lure 0.14 urlDomain unknownLink
-  all <digits-in-domain>, @open-link, @lure
-rule link.hyphen-in-domain.with-lure 0.34 urlDomain unknownLink
-  all <hyphen-in-domain>, @open-link, @lure
+  all <bait-in-path>, @suspect-link, @lure
+rule link.digits-in-domain.with-lure 0.27 urlDomain unknownLink
+  all <digits-in-domain>, @suspect-link, @lure
+rule link.hyphen-in-domain.with-lure 0.28 urlDomain unknownLink
+  all <hyphen-in-domain>, @suspect-link, @lure
 rule link.short-domain.with-lure 0 urlDomain unknownLink
-  all <short-domain>, @open-link, @lure
+  all <short-domain>, @suspect-link, @lure
 rule link.subdomain.with-lure 0 urlDomain unknownLink
-  all <subdomain>, @open-link, @lure
+  all <subdomain>, @suspect-link, @lure
 rule link.plain-http.with-lure 0.25 max=0.25 urlDomain unknownLink
-  all <plain-http>, @open-link, @lure
+  all <plain-http>, @suspect-link, @lure
 rule link.code-path.with-lure 0 urlDomain unknownLink
-  all <code-path>, @open-link, @lure
+  all <code-path>, @suspect-link, @lure
 rule link.lone-code-path.with-lure 0 urlDomain unknownLink
-  all <lone-code-path>, @open-link, @lure
-rule link.tiny-path.with-lure 0.16 urlDomain unknownLink
-  all <tiny-path>, @open-link, @lure
+  all <lone-code-path>, @suspect-link, @lure
+rule link.tiny-path.with-lure 0.21 urlDomain unknownLink
+  all <tiny-path>, @suspect-link, @lure
 rule link.unrelated-domain.with-lure 0 urlDomain unknownLink
-  all <unrelated-domain>, @open-link, @lure
+  all <unrelated-domain>, @suspect-link, @lure
 
 # Traits that say more together
-rule link.throwaway-with-code 0.34 urlDomain oddLink
+rule link.throwaway-with-code 0.5 urlDomain oddLink
   all <lone-code-path>, <unrelated-domain>, <no-www>, @open-link
   none <short-domain>, <subdomain>
-rule link.random-domain 0.35 min=0.2 urlDomain oddLink
+rule link.random-domain 0.46 min=0.2 urlDomain oddLink
   all <random-domain>, <unrelated-domain>, @open-link
-rule link.cheap-and-unrelated 0.12 urlDomain oddLink
+rule link.cheap-and-unrelated 0.13 urlDomain oddLink
   all <cheap-ending>, <unrelated-domain>, @open-link, @lure
-rule link.risky-and-unrelated 0.26 urlDomain oddLink
+rule link.risky-and-unrelated 0.33 urlDomain oddLink
   all <risky-ending>, <unrelated-domain>, @open-link
-rule link.bait-with-hyphen 0.19 urlDomain oddLink
+rule link.bait-with-hyphen 0.21 urlDomain oddLink
   all <bait-in-domain>, <hyphen-in-domain>, @open-link
-rule link.name-with-bait 0.22 urlDomain imitatedName
+rule link.name-with-bait 0.28 urlDomain imitatedName
   all <name-in-host> | <weak-name-in-host> | <near-name>, <bait-in-domain> | <bait-in-subdomain>, @open-link
 
 # Names an organisation, and links somewhere that is not its own
-rule bank-brand.link 0.28 urlDomain bank foreignLink
+rule bank-brand.link 0.17 urlDomain bank foreignLink
   all @bank-brand, @suspect-link, @lure
-rule bank-brand.odd-link 0.03 urlDomain bank foreignLink
+rule bank-brand.odd-link 0 urlDomain bank foreignLink
   all @bank-brand, @odd-link
 rule shop-brand.link 0 urlDomain foreignLink
   all @shop-brand, @suspect-link, @lure
-rule shop-brand.odd-link 0.11 urlDomain foreignLink
+rule shop-brand.odd-link 0 urlDomain foreignLink
   all @shop-brand, @odd-link
-rule courier-brand.link 0.35 urlDomain delivery foreignLink
+rule courier-brand.link 0.26 urlDomain delivery foreignLink
   all @courier-brand, @suspect-link, @lure
-rule courier-brand.odd-link 0.45 urlDomain delivery foreignLink
+rule courier-brand.odd-link 0.33 urlDomain delivery foreignLink
   all @courier-brand, @odd-link
-rule official-brand.link 0.7 urlDomain payment foreignLink
+rule official-brand.link 0.52 urlDomain payment foreignLink
   all @official-brand, @suspect-link, @lure
-rule official-brand.odd-link 0.69 urlDomain payment foreignLink
+rule official-brand.odd-link 0.44 urlDomain payment foreignLink
   all @official-brand, @odd-link
 rule service-brand.link 0 urlDomain payment foreignLink
   all @service-brand, @suspect-link, @lure
-rule service-brand.odd-link 0.43 urlDomain payment foreignLink
+rule service-brand.odd-link 0.2 urlDomain payment foreignLink
   all @service-brand, @odd-link
 
 # Families of lures share weight, so that a rare wording is not left too light
@@ -160,35 +160,44 @@ rule strong-lure.link 0 wording
   all @strong-lure, @open-link
 rule strong-lure.suspect-link 0 wording
   all @strong-lure, @suspect-link
-rule strong-lure.odd-link 0 wording
+rule strong-lure.odd-link 0.1 wording
   all @strong-lure, @odd-link
 rule account-lure.link 0 bank accountProblem
   all @account-lure, @open-link
 rule account-lure.suspect-link 0 bank accountProblem
   all @account-lure, @suspect-link
-rule account-lure.odd-link 0.46 bank accountProblem
+rule account-lure.odd-link 0.39 bank accountProblem
   all @account-lure, @odd-link
-rule delivery-lure.link 0 delivery deliveryProblem
+rule delivery-lure.link 0.04 delivery deliveryProblem
   all @delivery-lure, @open-link
-rule delivery-lure.suspect-link 0.16 delivery deliveryProblem
+rule delivery-lure.suspect-link 0.07 delivery deliveryProblem
   all @delivery-lure, @suspect-link
 rule delivery-lure.odd-link 0 delivery deliveryProblem
   all @delivery-lure, @odd-link
 rule official-lure.link 0 payment authority
   all @official-lure, @open-link
-rule official-lure.suspect-link 0.05 payment authority
+rule official-lure.suspect-link 0 payment authority
   all @official-lure, @suspect-link
 rule official-lure.odd-link 0 payment authority
   all @official-lure, @odd-link
-rule offer-lure.link 0 prize
+rule offer-lure.link 0.08 prize
   all @offer-lure, @open-link
-rule offer-lure.suspect-link 0.07 prize
+rule offer-lure.suspect-link 0 prize
   all @offer-lure, @suspect-link
-rule offer-lure.odd-link 0.36 prize
+rule offer-lure.odd-link 0.24 prize
   all @offer-lure, @odd-link
-rule strong-lure.shortener 0.07 wording
+rule bank-sign-in.link 0.2 bank asksDetails
+  all @account-lure | @not-you, @bank-word | @bank-brand, @open-link
+rule parcel-with-code.link 0.76 delivery deliveryProblem
+  all @parcel-notice, <unrelated-domain>, <code-path> | <plain-http> | <tiny-path>, @open-link
+  none <short-domain>
+rule prize-with-code.link 0 prize
+  all @gift | @won | @money-waiting, <unrelated-domain>, <code-path> | <tiny-path>, @open-link
+rule strong-lure.unrelated-link 0 wording
+  all @strong-lure, <unrelated-domain>, @open-link
+rule strong-lure.shortener 0 wording
   all @strong-lure, <shortener>, @open-link
-rule strong-lure.brand-link 0.07 wording
+rule strong-lure.brand-link 0.09 wording
   all @strong-lure, @organisation, @suspect-link
 rule lure.odd-link 0 wording
   all @lure, @odd-link

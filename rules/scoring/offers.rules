@@ -1,31 +1,31 @@
 # Prizes, points, refunds, loans, jobs and investments: each lure, with each way to act on it.
 
-rule won.link 0 prize
+rule won.link 0.18 prize
   all @won, @open-link
-rule won.suspect-link 0.48 prize
+rule won.suspect-link 0.35 prize
   all @won, @suspect-link
-rule won.call 0.6 prize
+rule won.call 0.67 prize
   all @won, @callback
-rule won.reply 1 prize
+rule won.reply 0.94 prize
   all @won, @open-reply
 
-rule congratulations.suspect-link 0.15 prize
+rule congratulations.suspect-link 0.11 prize
   all @congratulations, @suspect-link
-rule congratulations.call 0.14 prize
+rule congratulations.call 0 prize
   all @congratulations, @callback
 
 rule gift.suspect-link 0 prize
   all @gift, @suspect-link
 rule gift.brand-link 0 prize
   all @gift, @open-link, @organisation
-rule gift.call 0.17 prize
+rule gift.call 0.16 prize
   all @gift, @callback
 
 rule claim.link 0 prize
   all @claim, @open-link
 rule claim.suspect-link 0 prize
   all @claim, @suspect-link
-rule claim.brand-link 0.39 prize
+rule claim.brand-link 0.23 prize
   all @claim, @open-link, @organisation
 rule claim.call 0 prize
   all @claim, @callback
@@ -44,71 +44,71 @@ rule thanks-for-paying.suspect-link 0.2 prize
 
 rule money-waiting.link 0 payment prize
   all @money-waiting, @open-link
-rule money-waiting.suspect-link 0.03 payment prize
+rule money-waiting.suspect-link 0 payment prize
   all @money-waiting, @suspect-link
 rule money-waiting.call 0 payment prize
   all @money-waiting, @callback
-rule money-waiting.reply 0.42 payment prize
+rule money-waiting.reply 0.64 payment prize
   all @money-waiting, @open-reply
 
-rule loan-offer.link 0 payment prize
+rule loan-offer.link 0.07 payment prize
   all @loan-offer, @open-link
-rule loan-offer.suspect-link 0.18 payment prize
+rule loan-offer.suspect-link 0.16 payment prize
   all @loan-offer, @suspect-link
-rule loan-offer.call 0.14 payment prize
+rule loan-offer.call 0.05 payment prize
   all @loan-offer, @callback
-rule loan-offer.reply 1 payment prize
+rule loan-offer.reply 0.93 payment prize
   all @loan-offer, @open-reply
 
-rule advance-fee.link 0.23 payment debt
+rule advance-fee.link 0.49 payment debt
   all @advance-fee, @open-link
-rule advance-fee.call 0.8 payment debt
+rule advance-fee.call 0.7 payment debt
   all @advance-fee, @callback
-rule advance-fee.reply 0.74 payment debt
+rule advance-fee.reply 0.82 payment debt
   all @advance-fee, @open-reply
 
-rule job-offer.link 0.18 easyMoney
+rule job-offer.link 0.17 easyMoney
   all @job-offer, @open-link
-rule job-offer.suspect-link 0.18 easyMoney
+rule job-offer.suspect-link 0.17 easyMoney
   all @job-offer, @suspect-link
-rule job-offer.call 0.26 easyMoney
+rule job-offer.call 0.2 easyMoney
   all @job-offer, @callback
-rule job-offer.reply 0.59 easyMoney
+rule job-offer.reply 0.56 easyMoney
   all @job-offer, @open-reply
 
-rule easy-pay.link 0.36 easyMoney
+rule easy-pay.link 0.39 easyMoney
   all @easy-pay, @open-link
-rule easy-pay.suspect-link 0.67 easyMoney
+rule easy-pay.suspect-link 0.43 easyMoney
   all @easy-pay, @suspect-link
-rule easy-pay.call 0 easyMoney
+rule easy-pay.call 0.05 easyMoney
   all @easy-pay, @callback
-rule easy-pay.reply 0.36 easyMoney
+rule easy-pay.reply 1 easyMoney
   all @easy-pay, @open-reply
 
-rule investment.link 0.44 easyMoney
+rule investment.link 0.56 easyMoney
   all @investment, @open-link
-rule investment.suspect-link 0.44 easyMoney
+rule investment.suspect-link 0.31 easyMoney
   all @investment, @suspect-link
-rule investment.call 0.6 easyMoney
+rule investment.call 0.38 easyMoney
   all @investment, @callback
-rule investment.reply 1 easyMoney
+rule investment.reply 0.99 easyMoney
   all @investment, @open-reply
 
-rule inheritance.link 0.16 prize
+rule inheritance.link 0.15 prize
   all @inheritance, @open-link
-rule inheritance.call 0.48 prize
+rule inheritance.call 0.28 prize
   all @inheritance, @callback
-rule inheritance.reply 0.65 prize
+rule inheritance.reply 0.7 prize
   all @inheritance, @open-reply
 
-rule message-waiting.link 0.22 wording
+rule message-waiting.link 0.42 wording
   all @message-waiting, @open-link
-rule message-waiting.suspect-link 0.22 wording
+rule message-waiting.suspect-link 0.42 wording
   all @message-waiting, @suspect-link
-rule message-waiting.call 0.46 wording
+rule message-waiting.call 0.24 wording
   all @message-waiting, @callback
 
-rule chat-app.suspect-link 0.1 wording
+rule chat-app.suspect-link 0.08 wording
   all @chat-app, @suspect-link
-rule chat-app.call 0.51 wording
+rule chat-app.call 0.37 wording
   all @chat-app, @callback

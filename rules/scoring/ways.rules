@@ -58,7 +58,7 @@ list strong-lure
 list lure
   @strong-lure | @cancel-charge | @parcel-notice | @owed | @penalty-threat | @cut-off | @pay-demand
   @gift | @claim | @eligible | @congratulations | @refund-line | @message-waiting | @asks-secret
-  @odd-payment | @stock-greeting | @urgent
+  @odd-payment | @stock-greeting | @urgent | @gossip
 
 # Hiding a threat to someone's life would be a verdict on it.
 when life-at-stake
@@ -72,6 +72,11 @@ when about-care
   none @strong-lure, @owed, @charged, @pay-demand, @penalty-threat, @odd-payment, @asks-secret
   none @asks-money, @cut-off ..8 @within-the-hour, @cancel-charge, @secrecy, @claim
 
+# A pharmacy cannot always deliver either.
+when about-care
+  all @medical-supply
+  none @account-lure, @official-lure, @offer-lure, @payment-failed, @parcel-fee, @money, @asks-secret
+
 when open-link
   all <unknown-link> | @odd-host | !(@spending ..5 (at | en | from | to)) <shouted-domain>
   none @life-at-stake
@@ -82,7 +87,7 @@ list spending
 
 # Anything but a plain domain that the text itself names, as a small firm's text does.
 when suspect-link
-  all @odd-host | <shortener> | <unrelated-domain> | <cheap-ending> | <rare-ending> | <weak-name-in-host> | <name-as-domain> | <bait-in-domain>, @open-link
+  all @odd-host | <shortener> | <unrelated-domain> | <cheap-ending> | <rare-ending> | <weak-name-in-host> | <bait-in-domain>, @open-link
 
 when odd-link
   all @odd-host, @open-link
@@ -97,8 +102,8 @@ list reference
 list callback-number
   !@reference <phone>
   @call-word ..8 <phone>
-  (at | on | al | en el) <possible-phone>
-  @call-word ..4 (!@reference <possible-phone>)
+  (at | on | al | en el | @not-you) <possible-phone> | !@reference <premium-phone>
+  @call-word ..6 (!@reference <possible-phone>)
   @spelt-digit @spelt-digit @spelt-digit @spelt-digit @spelt-digit @spelt-digit @spelt-digit
 
 when callback
@@ -109,11 +114,8 @@ when open-reply
   all @asks-answer | @text-me | <email>
   none @life-at-stake
 
-when lured-link
-  all @suspect-link, @lure
-
-when lured-call
-  all @callback, @lure | @charged | @organisation
+list suspect-way
+  @suspect-link | @callback
 
 list any-way
   @open-link | @callback

@@ -13,9 +13,11 @@ export interface Example {
 
 /** A hidden real text is worse than a missed scam. */
 const HIDDEN_TEXT_COST = Number(process.env.COST ?? 5)
+/** A real text says more about the next real one than a model-written text does. */
+const REAL_TEXT_COST = Number(process.env.REAL ?? 2)
 const REQUIRED_CASE_COST = 10
 /** Of the public "scams", about a third are adverts or real notices that someone reported. */
-const PUBLIC_SCAM_DOUBT = Number(process.env.DOUBT ?? 0.1)
+const PUBLIC_SCAM_DOUBT = Number(process.env.DOUBT ?? 0.15)
 const OTHER_DOUBT = 0
 
 export function clusterOf(row: LabelledText): string {
@@ -42,7 +44,10 @@ export function buildExamples(
     return {
       row,
       matches: reasons.map(({ ruleId }) => indexes.get(ruleId) as number),
-      cost: row.label === "legit" ? share * HIDDEN_TEXT_COST : share,
+      cost:
+        share *
+        (row.label === "legit" ? HIDDEN_TEXT_COST : 1) *
+        (row.split ? REAL_TEXT_COST : 1),
       doubt: row.label === "scam" && row.split ? PUBLIC_SCAM_DOUBT : OTHER_DOUBT,
     }
   }

@@ -14,8 +14,8 @@ export interface Weight {
 }
 
 /** How sharply the chance of junk rises around a score of 1.0. */
-const STEEPNESS = Number(process.env.K ?? 6)
-const PULL_TO_PRIOR = Number(process.env.L2 ?? 8)
+const STEEPNESS = Number(process.env.K ?? 5)
+const PULL_TO_PRIOR = Number(process.env.L2 ?? 15)
 const STEPS = 400
 const FIRST_STEP_SIZE = 0.03
 /** A lighter rule would only clutter the reasons. */

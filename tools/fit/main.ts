@@ -15,9 +15,9 @@ const FOLDS = 5
 const WRITTEN_RULE = { prior: Number(process.env.PRIOR ?? 0.15), price: 0 }
 const PROPOSED_PHRASE = {
   min: 0,
-  max: Number(process.env.PMAX ?? 0.25),
+  max: Number(process.env.PMAX ?? 0.2),
   prior: 0,
-  price: Number(process.env.PRICE ?? 1.5),
+  price: Number(process.env.PRICE ?? 3),
 }
 
 interface Options {
@@ -35,7 +35,10 @@ function fit(corpus: string, options: Options): void {
     ),
     ...readLabelledTexts("texts/tuning"),
   ]
-  const phrases = proposePhrases(rows)
+  const phrases = proposePhrases(
+    rows,
+    sources.organisations.flatMap(({ names, weakNames }) => [...names, ...weakNames])
+  )
   const rules = [...written, ...phraseRules(phrases)].map((rule) => ({
     ...rule,
     weight: 1,

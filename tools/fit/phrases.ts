@@ -4,79 +4,85 @@ import { plainWords, splitSourceLines } from "../../compiler/sources/source-line
 import type { LabelledText } from "../labelled/labelled-texts"
 import { clusterOf, type Example } from "./examples"
 
-const WAYS = { link: "@lured-link", call: "@lured-call" }
-const FEWEST_CAMPAIGNS = Number(process.env.MINC ?? 6)
+const FEWEST_CAMPAIGNS = 6
+const FEWEST_SOURCES = 2
+/** Among texts with a suspect link or a callback. */
+const SCAMS_PER_REAL_TEXT = 5
 
 /** Their collectors stripped punctuation and word endings, so their form gives them away. */
 const ALTERED_SOURCE = /^(spamhunter|spamdam)/
-/** No phrase is made of these alone, and none holds what a link or a mask leaves behind. */
+/** No phrase is made of these alone. */
 const FUNCTION_WORDS = new Set(
-  `a an the and or of to in on at for from by with as is are was be been has have will it its this
-  that we you your our us me my i if not no so el la los las un una y o de del en con por para al
-  se su sus tu tus le te lo es ha que si mi`.split(/\s+/)
+  `a an the and or of to in on at for from by with as is are was be been has have will can could
+  it its this that we you your our us me my i if not no so some another else el la los las un una
+  y o de del en con por para al se su sus tu tus le te lo es ha sido que si mi`.split(
+    /\s+/
+  )
 )
-const LEFTOVER = /\d|^(x+|https?|www|com|url|user|stop|[b-df-hj-np-tv-xz])$/
+/** What links, masks and contractions leave behind. */
+const LEFTOVER = /\d|^(x+|https?|www|com|url|user|stop|ve|re|ll|nt|[b-df-hj-np-tv-xz])$/
 
 export interface Phrase {
   words: string
   lang: LabelledText["lang"]
-  way: keyof typeof WAYS
 }
 
-function phrasesIn(text: string): Set<string> {
+function phrasesIn(text: string, names: Set<string>): Set<string> {
   const words = plainWords(text.replace(/\S*\w[./]\w\S*/g, " 0 "))
-  const runs = words.flatMap((_, at) => [
-    words.slice(at, at + 1),
-    words.slice(at, at + 2),
-  ])
-  const telling = runs.filter(
-    (run) =>
-      !run.some((word) => LEFTOVER.test(word)) &&
-      !run.every((word) => FUNCTION_WORDS.has(word))
-  )
-  return new Set(telling.map((run) => run.join(" ")))
+  const runs = words
+    .flatMap((_, at) => [words.slice(at, at + 1), words.slice(at, at + 2)])
+    .filter((run) => !run.some((word) => LEFTOVER.test(word) || names.has(word)))
+    .filter((run) => !run.every((word) => FUNCTION_WORDS.has(word)))
+  return new Set(runs.map((run) => run.join(" ")))
 }
 
-/** Phrases of several campaigns, at least one of them seen as it was really written. */
-export function proposePhrases(rows: LabelledText[]): Phrase[] {
+/** Phrases of several campaigns and sources. An organisation's name is never one. */
+export function proposePhrases(rows: LabelledText[], names: string[]): Phrase[] {
+  const nameWords = new Set(names.map((name) => plainWords(name).join("")))
   const uses = new Map<string, LabelledText[]>()
   for (const row of rows.filter(({ label }) => label === "scam")) {
-    for (const words of phrasesIn(row.text)) {
+    for (const words of phrasesIn(row.text, nameWords)) {
       if (!uses.has(words)) uses.set(words, [])
       uses.get(words)?.push(row)
     }
   }
+
   return [...uses]
-    .filter(([, found]) => new Set(found.map(clusterOf)).size >= FEWEST_CAMPAIGNS)
-    .filter(([, found]) => found.some(({ source }) => !ALTERED_SOURCE.test(source)))
+    .filter(([, found]) => {
+      const sources = found.flatMap(({ source }) =>
+        ALTERED_SOURCE.test(source) ? [] : source
+      )
+      const campaigns = new Set(found.map(clusterOf))
+      return campaigns.size >= FEWEST_CAMPAIGNS && new Set(sources).size >= FEWEST_SOURCES
+    })
     .sort(([a], [b]) => a.localeCompare(b, "en"))
-    .flatMap(([words, found]) => {
+    .map(([words, found]) => {
       const spanish = found.filter(({ lang }) => lang === "es").length
-      const lang = spanish * 2 > found.length ? "es" : "en"
-      return (["link", "call"] as const).map((way): Phrase => ({ words, lang, way }))
+      return { words, lang: spanish * 2 > found.length ? "es" : "en" }
     })
 }
 
-/** Whether enough of these examples' campaigns match each rule for a phrase to get a weight. */
+/** For each rule, whether these examples show it often enough, and in scams above all. */
 export function haveSupport(examples: Example[], ruleCount: number): boolean[] {
-  const campaigns = Array.from({ length: ruleCount }, () => new Set<string>())
+  const campaigns = Array.from({ length: ruleCount }, () => ({
+    scam: new Set<string>(),
+    legit: new Set<string>(),
+  }))
   for (const { row, matches } of examples) {
-    if (row.label === "scam")
-      for (const rule of matches) campaigns[rule].add(clusterOf(row))
+    for (const rule of matches) campaigns[rule][row.label].add(clusterOf(row))
   }
-  return campaigns.map(({ size }) => size >= FEWEST_CAMPAIGNS)
+  return campaigns.map(
+    ({ scam, legit }) =>
+      scam.size >= Math.max(FEWEST_CAMPAIGNS, legit.size * SCAMS_PER_REAL_TEXT)
+  )
 }
 
-export function phraseSource(phrase: Phrase, weight: number, id?: string): string {
-  const { words, lang, way } = phrase
-  const name = id ?? `phrase.${words.replace(" ", "-")}.${way}`
-  return `rule ${name} ${weight} ${lang} wording\n  all ${words}, ${WAYS[way]}\n`
+export function phraseSource({ words, lang }: Phrase, weight: number): string {
+  const id = `phrase.${words.replace(" ", "-")}`
+  return `rule ${id} ${weight} ${lang} wording\n  all ${words}, @suspect-way\n`
 }
 
 export function phraseRules(phrases: Phrase[]): Rule[] {
-  // Short ids, as the rule file has no room for thousands of readable ones.
-  const source = phrases
-    .map((phrase, index) => phraseSource(phrase, 1, `p${index}`))
-    .join("")
+  const source = phrases.map((phrase) => phraseSource(phrase, 1)).join("")
   return parseRules(splitSourceLines("proposed phrases", source)).rules
 }
