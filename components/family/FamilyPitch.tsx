@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import { Benefits } from "../plans/Benefits"
 import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
+import { Group } from "../ui/Group"
 import { FamilyLink } from "./FamilyLink"
 
 /** For a phone on Free: the two ways to get the Family plan. */
@@ -13,8 +14,10 @@ export function FamilyPitch() {
     <>
       <FamilyLink to="join" />
       <Card title={t("pitch.title")}>
-        <Benefits plan="family" />
-        <Button label={t("pitch.action")} onPress={() => router.push("/plans")} />
+        <Group gap="lg">
+          <Benefits plan="family" />
+          <Button label={t("pitch.action")} onPress={() => router.push("/plans")} />
+        </Group>
       </Card>
     </>
   )

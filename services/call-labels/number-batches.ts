@@ -1,5 +1,5 @@
 const BYTES_PER_NUMBER = 8
-/** About a millisecond's work without a JIT. */
+/** Well under a frame's work, even without a JIT. */
 const BATCH_BYTES = 4000 * BYTES_PER_NUMBER
 
 /** Little-endian Int64s as JSON arrays, each of which SQLite takes in one statement. */

@@ -34,9 +34,9 @@ export function syncCallLabels(): Promise<void> {
       await writeDirectory({ contents, outcome: await reloadCallDirectory() })
     }
 
-    const stored = await readLabelList()
-    if (numbers && stored?.version !== version) await writeLabels(version, numbers)
-    if (!numbers && stored) await deleteLabels()
+    if (!numbers) await deleteLabels()
+    else if ((await readLabelList())?.version !== version)
+      await writeLabels(version, numbers)
   })
 }
 
