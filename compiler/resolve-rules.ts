@@ -22,10 +22,14 @@ export function resolveRules(sources: RuleSources): SignalGraph {
   return new SignalGraph(definitions, weighted)
 }
 
-/** Each sector's names, as the lists @bank-name, @bank-weak-name and so on. */
+/** Each sector's names, as the lists @bank-name, @bank-weak-name and @bank-with-numbers. */
 function nameLists({ organisations }: RuleSources): Definition[] {
-  return organisations.flatMap(({ sector, names, weakNames, place }) =>
-    Object.entries({ name: names, "weak-name": weakNames })
+  return organisations.flatMap(({ sector, names, weakNames, numbers, place }) =>
+    Object.entries({
+      name: names,
+      "weak-name": weakNames,
+      "with-numbers": numbers.length > 0 ? [...names, ...weakNames] : [],
+    })
       .filter(([, written]) => written.length > 0)
       .map(([suffix, written]): Definition => {
         // The engine reads "E-ZPass" as one word if the rules have it as one.

@@ -2,7 +2,7 @@
 import { tokens, type Signals } from "./matching/signals"
 import { found, readNumber } from "./numbers/read-number"
 import type { Tables } from "./rule-file/layout"
-import { TRIE_ROOT, TrieRow, childOf } from "./rule-file/trie"
+import { TRIE_ROOT, TrieRow } from "./rule-file/trie"
 import { Char, IS_DIGIT, IS_LETTER, IS_WORD_CHAR, STANDS_FOR } from "./text/characters"
 import { Mark, chars, folded, marks, marksOf } from "./text/fold"
 import { IS_JOINER, mendWord, mended, wordAt } from "./text/mend-word"
@@ -61,14 +61,16 @@ export function scanWords(
       while (isWordChar[text[++end]] === 1);
     } else {
       list = words[node + TrieRow.Whole]
-      const next = text[end + 1]
-      mayBeBroken =
-        (list === 0 && oddMarks !== 0) ||
-        (IS_JOINER[char] === 1
-          ? end === at + 1 ||
-            childOf(words, node, STANDS_FOR[next] || next) !== 0 ||
-            next === Char.One
-          : STANDS_FOR[char] !== 0)
+      if (list === 0 && oddMarks !== 0) mayBeBroken = true
+      else if (char !== Char.Space && IS_JOINER[char] === 0)
+        mayBeBroken = STANDS_FOR[char] !== 0
+      else if (end === at + 1)
+        mayBeBroken = char !== Char.Space || isWordChar[text[end + 2]] === 0
+      else {
+        const next = text[end + 1]
+        const child = (words[node] + (STANDS_FOR[next] || next)) << 2
+        mayBeBroken = words[child + TrieRow.Parent] << 2 === node
+      }
     }
 
     let isDisguised = false

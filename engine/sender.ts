@@ -9,7 +9,7 @@ const LONGEST_SENDER = 254
 const LONGEST_SHORT_CODE = 8
 const NATIONAL_DIGITS = 10
 
-const digits = new Uint8Array(LONGEST_SENDER)
+const digits: number[] = []
 
 /** Senders come as E.164, bare digits, short codes, names or email addresses. */
 export function senderTrait(tables: Tables, sender: string): Trait | undefined {

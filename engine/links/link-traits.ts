@@ -129,6 +129,11 @@ function notePath(tables: Tables, signals: Signals, link: Link): void {
 
   for (let part = start; part < end; part++) {
     const partEnd = endOfRun(part, IS_WORD_CHAR)
+    const isBareQuery =
+      chars[part - 1] === Char.Question &&
+      partEnd > part &&
+      chars[partEnd] !== Char.Equals
+    if (isBareQuery) signals.note(Trait.BareQuery)
     if (isCode(part, partEnd)) hasCode = true
     else if (IS_LETTER[chars[part]] === 1) {
       if (chars[part - 1] === Char.Dot && isRiskyFile(part)) signals.note(Trait.FilePath)

@@ -40,7 +40,7 @@ export function scoreSignals(
 function holds(
   lists: Uint16Array,
   terms: number,
-  hits: Int32Array,
+  hits: number[],
   floor: number
 ): boolean {
   let at = terms

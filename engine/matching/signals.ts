@@ -5,11 +5,9 @@
  *   @account ..3 @locked     "your card has been blocked"
  *   "card" raises @account at 2; "blocked" raises @locked at 5, whose join finds 2 in reach.
  *
- * Without a JIT, a write to a typed array costs as much as six reads. So a hit is one number,
- * and positions run on from text to text, so that nothing has to be cleared.
+ * Positions run on from text to text, so that nothing has to be cleared between texts.
  */
 import { JoinRow, Reach, type Tables } from "../rule-file/layout"
-import { FOLDED_CAPACITY } from "../text/fold"
 import { Trait } from "../traits"
 
 /** A hit is its last position, then how many tokens before that it began. */
@@ -21,7 +19,7 @@ const enum Hit {
 }
 
 /** For each token, `start << 16 | end` in the folded text. Token 0 is the empty start. */
-export const tokens = new Int32Array(FOLDED_CAPACITY)
+export const tokens = [0]
 
 export function startOfToken(token: number): number {
   return tokens[token] >>> 16
@@ -33,15 +31,15 @@ export function endOfToken(token: number): number {
 
 export class Signals {
   /** Each signal's latest hit. It belongs to this text if it is `floor` or more. */
-  readonly hits: Int32Array
+  readonly hits: number[]
   floor = 0
   /** The signals raised in this text that rules are filed under. */
-  readonly leads: Uint16Array
+  readonly leads: number[] = []
   leadCount = 0
   lastToken = 0
 
   /** The hit before the latest, for when the latest overlaps the right side of a join. */
-  private readonly earlierHits: Int32Array
+  private readonly earlierHits: number[]
   private readonly lists: Uint16Array
   private readonly traits: Uint16Array
   private readonly joins: Uint16Array
@@ -53,9 +51,8 @@ export class Signals {
     this.traits = tables.traits
     this.joins = tables.joins
     this.lastLead = tables.leads.length - 2
-    this.hits = new Int32Array(signalCount + 1)
-    this.earlierHits = new Int32Array(signalCount + 1)
-    this.leads = new Uint16Array(tables.leads.length)
+    this.hits = new Array<number>(signalCount + 1).fill(0)
+    this.earlierHits = this.hits.slice()
   }
 
   startText(): void {

@@ -5,7 +5,7 @@ import { isTollFree } from "./phone-shapes"
 
 /** `digits` holds the number from `start` to `end`, with a calling code if `isInternational`. */
 export function phoneKind(
-  digits: Uint8Array,
+  digits: number[],
   start: number,
   end: number,
   isInternational: boolean
@@ -22,7 +22,7 @@ export function phoneKind(
   return length === (code < 20 ? 11 : 10) ? americanKind(digits, end - 10) : undefined
 }
 
-function britishKind(digits: Uint8Array, start: number): Trait | undefined {
+function britishKind(digits: number[], start: number): Trait | undefined {
   const prefix = valueAt(digits, start, 2)
   if (prefix === 70 || prefix === 87 || prefix === 90 || prefix === 98)
     return Trait.PremiumPhone
@@ -30,7 +30,7 @@ function britishKind(digits: Uint8Array, start: number): Trait | undefined {
   return prefix > 70 && prefix < 80 ? Trait.MobilePhone : undefined
 }
 
-function spanishKind(digits: Uint8Array, start: number): Trait | undefined {
+function spanishKind(digits: number[], start: number): Trait | undefined {
   const prefix = valueAt(digits, start, 3)
   if (prefix === 803 || prefix === 806 || prefix === 807 || prefix === 905) {
     return Trait.PremiumPhone
@@ -39,12 +39,12 @@ function spanishKind(digits: Uint8Array, start: number): Trait | undefined {
   return prefix >= 600 && prefix < 800 ? Trait.MobilePhone : undefined
 }
 
-function americanKind(digits: Uint8Array, start: number): Trait | undefined {
+function americanKind(digits: number[], start: number): Trait | undefined {
   if (isTollFree(digits, start)) return Trait.TollFreePhone
-  return valueAt(digits, start, 3) === 900 ? Trait.PremiumPhone : undefined
+  return valueAt(digits, start, 3) === 900 ? Trait.PremiumPhone : Trait.LocalPhone
 }
 
-function valueAt(digits: Uint8Array, start: number, length: number): number {
+function valueAt(digits: number[], start: number, length: number): number {
   let value = 0
   for (let at = start; at < start + length; at++)
     value = value * 10 + digits[at] - Char.Zero

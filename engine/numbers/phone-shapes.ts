@@ -13,7 +13,7 @@ export const enum Shape {
 }
 
 export interface DigitGroups {
-  digits: Uint8Array
+  digits: number[]
   count: number
   groups: number
   /** The groups' sizes as decimal digits: 334 for "800 555 0142". A size over 9 counts as 0. */
@@ -77,7 +77,7 @@ function internationalShape(
 }
 
 /** North American 800, 833, 844, 855, 866, 877 and 888. */
-export function isTollFree(digits: ArrayLike<number>, area: number): boolean {
+export function isTollFree(digits: number[], area: number): boolean {
   const second = digits[area + 1]
   if (digits[area] !== EIGHT || second !== digits[area + 2]) return false
   return second === Char.Zero || (second > TWO && second <= EIGHT)

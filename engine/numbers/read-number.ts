@@ -32,7 +32,7 @@ export const found = {
 }
 
 const number: DigitGroups = {
-  digits: new Uint8Array(MOST_DIGITS),
+  digits: new Array<number>(MOST_DIGITS).fill(0),
   count: 0,
   groups: 0,
   sizes: 0,

@@ -23,7 +23,7 @@ export class HashedKey {
   }
 
   /** Keys run from right to left, so that one pass over a host yields all its parents. */
-  setTo(chars: ArrayLike<number>, start: number, end: number): this {
+  setTo(chars: number[], start: number, end: number): this {
     this.reset()
     for (let at = end - 1; at >= start; at--) this.add(chars[at])
     return this
@@ -45,8 +45,10 @@ export class HashedKey {
   private indexIn(buckets: Uint32Array, checks: Int32Array): number {
     const bucket = this.bucketAmong(buckets.length - 1)
     const end = buckets[bucket + 1]
-    for (let index = buckets[bucket]; index < end && index < checks.length; index++) {
-      if (checks[index] === this.check) return index
+    for (let index = buckets[bucket]; index < end; index++) {
+      const check = checks[index]
+      if (check === this.check) return index
+      if (check === undefined) break
     }
     return -1
   }

@@ -19,6 +19,7 @@ export const enum Char {
   One = 49,
   Nine = 57,
   Colon = 58,
+  Equals = 61,
   Question = 63,
   At = 64,
   CapitalA = 65,

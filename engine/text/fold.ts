@@ -7,7 +7,7 @@
  * The buffers are shared, as one text is judged at a time.
  */
 import { FoldCell, FoldKind, type Tables } from "../rule-file/layout"
-import { Char, DIGITS, LETTERS, charSet } from "./characters"
+import { Char, charMap, charSet } from "./characters"
 
 /** The longest SMS, in 255 parts, holds 39,015 characters. */
 export const MAX_TEXT_LENGTH = 40_000
@@ -24,9 +24,10 @@ export const enum Mark {
 
 /** Readers may look this far past the end, and find `Char.End`. */
 const PADDING = 8
-export const FOLDED_CAPACITY = MAX_TEXT_LENGTH + 1 + PADDING
+const FOLDED_CAPACITY = MAX_TEXT_LENGTH + 1 + PADDING
 
-export const chars = new Uint8Array(FOLDED_CAPACITY)
+// Without a JIT, a write costs 1 ns to a plain array and 20 ns to a typed one.
+export const chars: number[] = []
 export const marks = new Uint8Array(FOLDED_CAPACITY)
 /** How far each character has moved from its place in the text as written. */
 const shifts = new Uint16Array(FOLDED_CAPACITY)
@@ -42,15 +43,20 @@ export const folded = {
 const IS_CLOSER = charSet(")]}>")
 const IS_OPENER = charSet("([{<")
 const WRITTEN_DOTS = [".", "dot", "punto"]
-/** Most characters stay as they are, and cost one write. */
-const IS_FOLDED = charSet(LETTERS.slice(0, -1) + DIGITS + " ,-/!?(")
 
-export function foldText(tables: Tables, text: string): void {
+const UNREMARKABLE = 'abcdefghijklmnopqrstuvwxyz0123456789 \n!"#$%&(*+,-/;=?@[_'
+/** The characters that at most change their case. */
+const PLAIN = charMap(
+  UNREMARKABLE + UNREMARKABLE.toUpperCase(),
+  UNREMARKABLE + UNREMARKABLE
+)
+
+export function foldText(tables: Tables, source: string): void {
   const { foldPages, foldCells } = tables
-  const isFolded = IS_FOLDED
   const output = chars
   const anchors: number[] = []
-  let end = Math.min(text.length, MAX_TEXT_LENGTH)
+  const plain = PLAIN
+  let text = source.length > MAX_TEXT_LENGTH ? source.slice(0, MAX_TEXT_LENGTH) : source
   let length = 0
   let pending = 0
   let seen = 0
@@ -58,16 +64,24 @@ export function foldText(tables: Tables, text: string): void {
   let shift = 0
   marks.fill(0, 0, folded.length + PADDING)
 
-  for (let at = 0; at < end; at++) {
-    let code = text.charCodeAt(at)
+  for (let at = 0; at < text.length; at++) {
     if (at - length !== shift) {
       shifts.fill(shift, shiftedFrom, length)
       shift = at - length
       shiftedFrom = length
     }
-    if (code < 128 && isFolded[code] === 1 && pending === 0) {
-      output[length++] = code
-      continue
+    let code = text.charCodeAt(at)
+    if (pending === 0) {
+      // Past the end, `code` is NaN.
+      for (
+        let char;
+        code < 128 && (char = plain[code]) !== 0;
+        code = text.charCodeAt(++at)
+      ) {
+        if (char !== code) marks[length] = Mark.Capital
+        output[length++] = char
+      }
+      if (at === text.length) break
     }
 
     if (code >= 0xd800 && (code = text.codePointAt(at) as number) > 0xffff) at++
@@ -91,7 +105,8 @@ export function foldText(tables: Tables, text: string): void {
       marks[length] = pending
       output[length++] = second
       // A ligature grows, so the buffers fill before the text ends.
-      end = Math.min(end, at + 1 + MAX_TEXT_LENGTH - length)
+      const room = at + 1 + MAX_TEXT_LENGTH - length
+      if (room < text.length) text = text.slice(0, room)
     } else if (char === Char.Colon) anchors.push(length - 1)
     else if (char === Char.Dot) {
       // "name .com" and "name. com" hide a link from filters, but not from readers.
@@ -118,8 +133,8 @@ export function foldText(tables: Tables, text: string): void {
   }
 
   shifts.fill(shift, shiftedFrom, length)
-  shifts[length] = end - length
-  output.fill(Char.End, length, length + PADDING)
+  shifts[length] = text.length - length
+  for (let at = length; at < length + PADDING; at++) output[at] = Char.End
   folded.source = text
   folded.length = length
   folded.anchors = anchors

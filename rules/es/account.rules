@@ -53,6 +53,7 @@ list charged
   (pago | compra | cargo | cobro | transferencia | retiro | retirada | operacion | transaccion | bizum | giro | pedido | debito) ..7 @money
   (cobr* | cargad* | cargar* | debit* | descontar* | envio | enviaste | pagaste) ..4 @money
   (transferencia | retiro | compra | cargo | operacion | pago) ..5 (en (proceso | curso) | pendiente | retenid* | programad* | aprobad*)
+  @money ..3 (autorizad* | emitid* | retenid* | aprobad* | pendiente)
 
 list money
   <amount> | <digits> (eur | euros | euro | usd | dolares | pesos | mxn | cop | soles | mil | millones)
@@ -62,10 +63,12 @@ list verify-details
   (verificacion | validacion | actualizacion | confirmacion) ..2 (identidad | datos | seguridad | cuenta | obligatoria | requerida | pendiente | necesaria)
   (siguiente | realice | complete | realiza | completa) ..1 (verificacion | validacion) | verifique* | verifica | verifical* | verificate | verificarl* | valide | identifiquese | identificate
   no ..2 (podido | pudimos | pudo | podemos) (verificar | validar | confirmar)
+  verificar (aqui | ahora | en)
 
 list restore-access
   reactiv* | desbloque* | restablec* | reestablec* | restaure | restaurar* | restaurel* | rehabilitar* | (activarl* | activel* | actival* | habilitarl* | recuperarl*)
   (recuper* | proteg* | protej* | asegur* | activ* | habilit*) ..2 (cuenta | acceso | fondos | tarjeta | usuario)
+  sincroniz*
 
 list sign-in
   (inici* | iniciar) sesion | (acced* | ingres* | entr* | conect*) a ..1 (banca | cuenta | area)

@@ -4,6 +4,7 @@ list call-word
   llam* | marque | marca | marcar | comuniqu* | comunica* | contact* | telefono | tel | tlf | tfno | telf | cel | linea
   hable | habla | hablar | escrib* | atencion | soporte | informes | asesor | wsp | wasap | numero
   pongase en contacto | cancelaciones | anulaciones | aclaraciones | lic
+  fono
 
 list reference-word
   pedido | orden | guia | envio | referencia | folio | factura | cuenta | cta | expediente | caso | poliza | codigo | clave
@@ -22,6 +23,7 @@ list hurry
   (vence* | expira* | caduca* | termina | cierra) ..1 (hoy | pronto | manana) | hoy mismo | ultima oportunidad | ultimo (dia | intento) | accion requerida
   a medianoche | rapido | me corre prisa
   ultimo aviso | aviso final | ultima (advertencia | notificacion)
+  (dispone | dispones) de ..1 (minutos | horas) | proximos ..1 (min | minutos)
 
 list alarm-heading
   <start> ..3 (alerta | aviso | atencion | importante | notificacion* | advertencia | comunicado)
@@ -64,6 +66,7 @@ list odd-payment
   (pag* | compr* | necesit* | acept* | con | en | por) ..3 (tarjeta* ..1 (regalo | prepag* | apple | itunes | google | steam) | bitcoin* | usdt | cripto* | moneypak | moneygram | western union)
   pag* ..2 (por | con | via) (zelle | cash app | ath movil) | cuenta (segura | de seguridad | puente | de resguardo)
   cuenta (protegida | de respaldo) | anydesk | teamviewer | compart* pantalla | (mover* | traslad* | transfer*) (sus | tus) (ahorros | fondos) | mensajero ..3 recoger*
+  cuenta (espejo | alterna) | resguardar su dinero | pag* ..1 (por | con) bizum
 
 list secrecy
   no ..2 (diga | digas | cuente | cuentes | comente | comentes | avise) ..3 (nadie | familia* | mama | papa | padres) | entre nosotros | confidencial | discrecion

@@ -24,6 +24,7 @@ list parcel-fee
 list rebook
   (reprogram* | program* | reagend* | liber* | concertar | recibir* | recuper*) ..3 @parcel | nueva (entrega | fecha de entrega) | reenvio | (vuelva | volver) a (entregar* | enviar*)
   (descarg* | instal*) ..2 (aplicacion | app) ..4 (seguir* | rastre*)
+  confirm* ..2 entrega
 
 list parcel-notice
   (su | tu | sus | tus | un | el | 1 | <digits>) (paquete | paquetes | envio | encomienda)

@@ -1,33 +1,33 @@
 # Fake parcel, redelivery and customs notices: each lure, with each way to act on it.
 
-rule parcel-stuck.link 0.07 delivery deliveryProblem
+rule parcel-stuck.link 0.12 delivery deliveryProblem
   all @parcel-stuck, @open-link
-rule parcel-stuck.suspect-link 0.27 delivery deliveryProblem
+rule parcel-stuck.suspect-link 0.3 delivery deliveryProblem
   all @parcel-stuck, @suspect-link
-rule parcel-stuck.brand-link 0.07 delivery deliveryProblem
+rule parcel-stuck.brand-link 0.03 delivery deliveryProblem
   all @parcel-stuck, @open-link, @organisation
 rule parcel-stuck.call 0 delivery deliveryProblem
   all @parcel-stuck, @callback
 rule parcel-stuck.brand-call 0 delivery deliveryProblem
   all @parcel-stuck, @callback, @organisation
 
-rule bad-address.link 0.19 delivery deliveryProblem
+rule bad-address.link 0.22 delivery deliveryProblem
   all @bad-address, @open-link
-rule bad-address.suspect-link 0.28 delivery deliveryProblem
+rule bad-address.suspect-link 0.31 delivery deliveryProblem
   all @bad-address, @suspect-link
 rule bad-address.call 0 delivery deliveryProblem
   all @bad-address, @callback
 
-rule parcel-fee.link 0.44 delivery debt
+rule parcel-fee.link 0.49 delivery debt
   all @parcel-fee, @open-link
-rule parcel-fee.suspect-link 0.27 delivery debt
+rule parcel-fee.suspect-link 0.32 delivery debt
   all @parcel-fee, @suspect-link
-rule parcel-fee.call 0.08 delivery debt
+rule parcel-fee.call 0 delivery debt
   all @parcel-fee, @callback
 
-rule rebook.link 0.06 delivery deliveryProblem
+rule rebook.link 0.1 delivery deliveryProblem
   all @rebook, @open-link
-rule rebook.suspect-link 0.06 delivery deliveryProblem
+rule rebook.suspect-link 0.1 delivery deliveryProblem
   all @rebook, @suspect-link
 rule rebook.call 0 delivery deliveryProblem
   all @rebook, @callback

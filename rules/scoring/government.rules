@@ -4,19 +4,19 @@ rule benefit-offer.link 0 payment authority
   all @benefit-offer, @open-link
 rule benefit-offer.suspect-link 0 payment authority
   all @benefit-offer, @suspect-link
-rule benefit-offer.call 0.03 payment authority
+rule benefit-offer.call 0.07 payment authority
   all @benefit-offer, @callback
 
-rule eligible.link 0.22 prize
+rule eligible.link 0.24 prize
   all @eligible, @open-link
 rule eligible.suspect-link 0 prize
   all @eligible, @suspect-link
-rule eligible.call 0.09 prize
+rule eligible.call 0.15 prize
   all @eligible, @callback
 
-rule arrest-threat.link 0.66 payment authority
+rule arrest-threat.link 0.62 payment authority
   all @arrest-threat, @open-link
-rule arrest-threat.call 0.17 payment authority
+rule arrest-threat.call 0.18 payment authority
   all @arrest-threat, @callback
 
 rule papers-at-risk.link 0 authority
@@ -26,12 +26,12 @@ rule papers-at-risk.suspect-link 0.39 authority
 rule papers-at-risk.call 0 authority
   all @papers-at-risk, @callback
 
-rule health-bait.link 0.27 authority
+rule health-bait.link 0.28 authority
   all @health-bait, @open-link
-rule health-bait.suspect-link 0.24 authority
+rule health-bait.suspect-link 0.25 authority
   all @health-bait, @suspect-link
-rule health-bait.call 0.03 authority
+rule health-bait.call 0.04 authority
   all @health-bait, @callback
 
-rule official-title.call 0.16 authority
+rule official-title.call 0.18 authority
   all @official-title, @callback

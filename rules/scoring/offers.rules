@@ -2,14 +2,14 @@
 
 rule won.link 0.18 prize
   all @won, @open-link
-rule won.suspect-link 0.35 prize
+rule won.suspect-link 0.36 prize
   all @won, @suspect-link
 rule won.call 0.67 prize
   all @won, @callback
 rule won.reply 0.94 prize
   all @won, @open-reply
 
-rule congratulations.suspect-link 0.11 prize
+rule congratulations.suspect-link 0.14 prize
   all @congratulations, @suspect-link
 rule congratulations.call 0 prize
   all @congratulations, @callback
@@ -18,14 +18,14 @@ rule gift.suspect-link 0 prize
   all @gift, @suspect-link
 rule gift.brand-link 0 prize
   all @gift, @open-link, @organisation
-rule gift.call 0.16 prize
+rule gift.call 0.14 prize
   all @gift, @callback
 
 rule claim.link 0 prize
   all @claim, @open-link
 rule claim.suspect-link 0 prize
   all @claim, @suspect-link
-rule claim.brand-link 0.23 prize
+rule claim.brand-link 0.21 prize
   all @claim, @open-link, @organisation
 rule claim.call 0 prize
   all @claim, @callback
@@ -37,9 +37,9 @@ rule points-expiring.suspect-link 0 prize
 rule points-expiring.call 0.15 prize
   all @points-expiring, @callback
 
-rule thanks-for-paying.link 0.2 prize
+rule thanks-for-paying.link 0.23 prize
   all @thanks-for-paying, @open-link
-rule thanks-for-paying.suspect-link 0.2 prize
+rule thanks-for-paying.suspect-link 0.23 prize
   all @thanks-for-paying, @suspect-link
 
 rule money-waiting.link 0 payment prize
@@ -48,21 +48,21 @@ rule money-waiting.suspect-link 0 payment prize
   all @money-waiting, @suspect-link
 rule money-waiting.call 0 payment prize
   all @money-waiting, @callback
-rule money-waiting.reply 0.64 payment prize
+rule money-waiting.reply 0.65 payment prize
   all @money-waiting, @open-reply
 
 rule loan-offer.link 0.07 payment prize
   all @loan-offer, @open-link
-rule loan-offer.suspect-link 0.16 payment prize
+rule loan-offer.suspect-link 0.13 payment prize
   all @loan-offer, @suspect-link
-rule loan-offer.call 0.05 payment prize
+rule loan-offer.call 0.07 payment prize
   all @loan-offer, @callback
 rule loan-offer.reply 0.93 payment prize
   all @loan-offer, @open-reply
 
-rule advance-fee.link 0.49 payment debt
+rule advance-fee.link 0.46 payment debt
   all @advance-fee, @open-link
-rule advance-fee.call 0.7 payment debt
+rule advance-fee.call 0.71 payment debt
   all @advance-fee, @callback
 rule advance-fee.reply 0.82 payment debt
   all @advance-fee, @open-reply
@@ -76,16 +76,16 @@ rule job-offer.call 0.2 easyMoney
 rule job-offer.reply 0.56 easyMoney
   all @job-offer, @open-reply
 
-rule easy-pay.link 0.39 easyMoney
+rule easy-pay.link 0.4 easyMoney
   all @easy-pay, @open-link
 rule easy-pay.suspect-link 0.43 easyMoney
   all @easy-pay, @suspect-link
-rule easy-pay.call 0.05 easyMoney
+rule easy-pay.call 0.09 easyMoney
   all @easy-pay, @callback
 rule easy-pay.reply 1 easyMoney
   all @easy-pay, @open-reply
 
-rule investment.link 0.56 easyMoney
+rule investment.link 0.54 easyMoney
   all @investment, @open-link
 rule investment.suspect-link 0.31 easyMoney
   all @investment, @suspect-link
@@ -96,19 +96,19 @@ rule investment.reply 0.99 easyMoney
 
 rule inheritance.link 0.15 prize
   all @inheritance, @open-link
-rule inheritance.call 0.28 prize
+rule inheritance.call 0.29 prize
   all @inheritance, @callback
 rule inheritance.reply 0.7 prize
   all @inheritance, @open-reply
 
-rule message-waiting.link 0.42 wording
+rule message-waiting.link 0.28 wording
   all @message-waiting, @open-link
-rule message-waiting.suspect-link 0.42 wording
+rule message-waiting.suspect-link 0.28 wording
   all @message-waiting, @suspect-link
 rule message-waiting.call 0.24 wording
   all @message-waiting, @callback
 
-rule chat-app.suspect-link 0.08 wording
+rule chat-app.suspect-link 0.05 wording
   all @chat-app, @suspect-link
-rule chat-app.call 0.37 wording
+rule chat-app.call 0.36 wording
   all @chat-app, @callback

@@ -2,50 +2,50 @@
 
 rule owed.suspect-link 0 payment debt
   all @owed, @suspect-link
-rule owed.brand-link 0.15 payment debt
+rule owed.brand-link 0.08 payment debt
   all @owed, @open-link, @organisation
 rule owed.call 0 payment debt
   all @owed, @callback
-rule owed.brand-call 0.04 payment debt
+rule owed.brand-call 0 payment debt
   all @owed, @callback, @organisation
 
-rule toll-owed.link 0.71 payment debt
+rule toll-owed.link 0.7 payment debt
   all @toll-owed, @open-link
-rule toll-owed.suspect-link 0.21 payment debt
+rule toll-owed.suspect-link 0.2 payment debt
   all @toll-owed, @suspect-link
-rule toll-owed.call 0.33 payment debt
+rule toll-owed.call 0.35 payment debt
   all @toll-owed, @callback
 rule toll-owed.reply 0.24 payment debt
   all @toll-owed, @open-reply
 
-rule fine-owed.link 0.43 payment debt
+rule fine-owed.link 0.41 payment debt
   all @fine-owed, @open-link
-rule fine-owed.suspect-link 0.38 payment debt
+rule fine-owed.suspect-link 0.35 payment debt
   all @fine-owed, @suspect-link
-rule fine-owed.call 0.37 payment debt
+rule fine-owed.call 0.41 payment debt
   all @fine-owed, @callback
 rule fine-owed.reply 0.33 payment debt
   all @fine-owed, @open-reply
 
-rule penalty-threat.link 0.2 payment debt
+rule penalty-threat.link 0.21 payment debt
   all @penalty-threat, @open-link
-rule penalty-threat.suspect-link 0 payment debt
+rule penalty-threat.suspect-link 0.04 payment debt
   all @penalty-threat, @suspect-link
-rule penalty-threat.call 0.27 payment debt
+rule penalty-threat.call 0.3 payment debt
   all @penalty-threat, @callback
 
-rule cut-off.suspect-link 0.19 payment debt
+rule cut-off.suspect-link 0.25 payment debt
   all @cut-off, @suspect-link
 rule cut-off.call 0 payment debt
   all @cut-off, @callback
-rule cut-off.brand-call 0.32 payment debt
+rule cut-off.brand-call 0.33 payment debt
   all @cut-off, @callback, @organisation
 
 rule payment-failed.link 0 payment accountProblem
   all @payment-failed, @open-link
 rule payment-failed.suspect-link 0 payment accountProblem
   all @payment-failed, @suspect-link
-rule payment-failed.brand-link 0.23 payment accountProblem
+rule payment-failed.brand-link 0.33 payment accountProblem
   all @payment-failed, @open-link, @organisation
 rule payment-failed.call 0 payment accountProblem
   all @payment-failed, @callback
@@ -56,9 +56,9 @@ rule update-card.link 0 payment asksDetails
   all @update-card, @open-link
 rule update-card.suspect-link 0 payment asksDetails
   all @update-card, @suspect-link
-rule update-card.brand-link 0.44 payment asksDetails
+rule update-card.brand-link 0.47 payment asksDetails
   all @update-card, @open-link, @organisation
-rule update-card.call 0.07 payment asksDetails
+rule update-card.call 0.08 payment asksDetails
   all @update-card, @callback
 
 rule pay-demand.suspect-link 0 payment debt
@@ -70,24 +70,24 @@ rule pay-demand.brand-call 0.16 payment debt
 
 rule auto-renewed.suspect-link 0 payment unknownCharge
   all @auto-renewed, @suspect-link
-rule auto-renewed.call 0.38 payment unknownCharge
+rule auto-renewed.call 0.33 payment unknownCharge
   all @auto-renewed, @callback
 rule auto-renewed.brand-call 0.24 payment unknownCharge
   all @auto-renewed, @callback, @organisation
 
-rule dear-item.suspect-link 0.2 payment wording
+rule dear-item.suspect-link 0.21 payment wording
   all @dear-item, @suspect-link
 rule dear-item.call 0.66 payment wording
   all @dear-item, @callback
 
-rule refund-line.suspect-link 0.39 payment wording
+rule refund-line.suspect-link 0.42 payment wording
   all @refund-line, @suspect-link
-rule refund-line.call 0.26 payment wording
+rule refund-line.call 0.27 payment wording
   all @refund-line, @callback
 
 rule warranty.link 0.15 payment debt
   all @warranty, @open-link
-rule warranty.call 0.4 payment debt
+rule warranty.call 0.35 payment debt
   all @warranty, @callback
 
 rule money.suspect-link 0 payment wording

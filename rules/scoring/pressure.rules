@@ -1,55 +1,55 @@
 # Pressure and stock wording, whatever the subject: each lure, with each way to act on it.
 
-rule urgent.link 0.26 urgency
+rule urgent.link 0.37 urgency
   all @urgent, @open-link
-rule urgent.suspect-link 0.06 urgency
+rule urgent.suspect-link 0.04 urgency
   all @urgent, @suspect-link
 
-rule hurry.suspect-link 0.14 urgency
+rule hurry.suspect-link 0.19 urgency
   all @hurry, @suspect-link
-rule hurry.call 0.2 urgency
+rule hurry.call 0.22 urgency
   all @hurry, @callback
 
 rule within-the-hour.suspect-link 0.3 urgency
   all @within-the-hour, @suspect-link
-rule within-the-hour.call 0.39 urgency
+rule within-the-hour.call 0.35 urgency
   all @within-the-hour, @callback
 
-rule alarm-heading.suspect-link 0.44 wording
+rule alarm-heading.suspect-link 0.42 wording
   all @alarm-heading, @suspect-link
-rule alarm-heading.call 0.04 wording
+rule alarm-heading.call 0 wording
   all @alarm-heading, @callback
 
-rule stock-greeting.link 0.36 wording
+rule stock-greeting.link 0.35 wording
   all @stock-greeting, @open-link
-rule stock-greeting.suspect-link 0.13 wording
+rule stock-greeting.suspect-link 0.11 wording
   all @stock-greeting, @suspect-link
 rule stock-greeting.call 0 wording
   all @stock-greeting, @callback
 
-rule follow-link.link 0.25 wording
+rule follow-link.link 0.23 wording
   all @follow-link, @open-link
-rule follow-link.suspect-link 0.15 wording
+rule follow-link.suspect-link 0.13 wording
   all @follow-link, @suspect-link
 
 rule helpdesk.call 0 wording
   all @helpdesk, @callback
 
-rule asks-secret.link 0.55 asksDetails
+rule asks-secret.link 0.54 asksDetails
   all @asks-secret, @open-link
-rule asks-secret.call 0.27 asksDetails
+rule asks-secret.call 0.26 asksDetails
   all @asks-secret, @callback
 rule asks-secret.reply 0.79 asksDetails
   all @asks-secret, @open-reply
 
-rule odd-payment.link 0.32 payment debt
+rule odd-payment.link 0.34 payment debt
   all @odd-payment, @open-link
 rule odd-payment.call 0.66 payment debt
   all @odd-payment, @callback
 rule odd-payment.reply 1 payment debt
   all @odd-payment, @open-reply
 
-rule secrecy.call 0.62 urgency
+rule secrecy.call 0.61 urgency
   all @secrecy, @callback
 rule secrecy.reply 0.7 urgency
   all @secrecy, @open-reply

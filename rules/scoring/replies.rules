@@ -38,7 +38,7 @@ rule secret.lure 0.65 asksDetails
   none @life-at-stake
 rule job.easy-pay 0.21 easyMoney
   all @easy-pay, @job-offer, @any-way | @open-reply | @chat-app
-rule offer.chat-app 0.32 easyMoney
+rule offer.chat-app 0.3 easyMoney
   all @job-offer | @easy-pay | @investment, @chat-app | <chat-link>
   none @life-at-stake
 rule job.from-stranger 0.74 easyMoney
@@ -57,5 +57,5 @@ rule prize.email 0.37 prize
   all @won | @inheritance, <email>
 rule prize.claim-by-reply 0.39 prize
   all @won, @claim | @money, @open-reply
-rule relative.trouble-plea 0.5 newNumber
+rule relative.trouble-plea 0.51 newNumber
   all @in-trouble | @asks-favour, @odd-payment | @secrecy | @text-me | @callback, @open-plea

@@ -5,12 +5,12 @@ rule undo-word.suspect-link 0 wording
 rule undo-word.call 0 wording
   all @undo-word, @callback
 
-rule fee-word.suspect-link 0.03 wording
+rule fee-word.suspect-link 0 wording
   all @fee-word, @suspect-link
 rule fee-word.call 0 wording
   all @fee-word, @callback
 
-rule legal-word.suspect-link 0.12 wording
+rule legal-word.suspect-link 0.14 wording
   all @legal-word, @suspect-link
 rule legal-word.call 0.11 wording
   all @legal-word, @callback
@@ -20,25 +20,25 @@ rule identity-word.suspect-link 0 wording
 rule identity-word.call 0 wording
   all @identity-word, @callback
 
-rule loss-word.suspect-link 0.08 wording
+rule loss-word.suspect-link 0.07 wording
   all @loss-word, @suspect-link
 rule loss-word.call 0 wording
   all @loss-word, @callback
 
-rule windfall-word.suspect-link 0.24 wording
+rule windfall-word.suspect-link 0.22 wording
   all @windfall-word, @suspect-link
 rule windfall-word.call 0.18 wording
   all @windfall-word, @callback
 
-rule withdrawal-word.suspect-link 0.22 wording
+rule withdrawal-word.suspect-link 0.14 wording
   all @withdrawal-word, @suspect-link
 rule withdrawal-word.call 0 wording
   all @withdrawal-word, @callback
 
-rule far-place.suspect-link 0.14 wording
+rule far-place.suspect-link 0.17 wording
   all @far-place, @suspect-link
-rule far-place.call 0.1 wording
+rule far-place.call 0.11 wording
   all @far-place, @callback
 
-rule gossip.suspect-link 0.58 wording
+rule gossip.suspect-link 0.64 wording
   all @gossip, @suspect-link

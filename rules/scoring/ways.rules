@@ -123,3 +123,7 @@ list any-way
 when open-plea
   all @relative
   none @life-at-stake
+
+# A real bank says which card it means ("card ending 2291 is blocked"). A scam cannot.
+list some-account-locked
+  (account | card | cuenta | tarjeta) ..4 (!(<digits> | ending | terminada | terminacion) ..4 @locked)

@@ -12,13 +12,12 @@ export interface Example {
 }
 
 /** A hidden real text is worse than a missed scam. */
-const HIDDEN_TEXT_COST = Number(process.env.COST ?? 5)
+const HIDDEN_TEXT_COST = 5
 /** A real text says more about the next real one than a model-written text does. */
-const REAL_TEXT_COST = Number(process.env.REAL ?? 2)
+const REAL_TEXT_COST = 2
 const REQUIRED_CASE_COST = 10
 /** Of the public "scams", about a third are adverts or real notices that someone reported. */
-const PUBLIC_SCAM_DOUBT = Number(process.env.DOUBT ?? 0.15)
-const OTHER_DOUBT = 0
+const PUBLIC_SCAM_DOUBT = 0.15
 
 export function clusterOf(row: LabelledText): string {
   return row.cluster ?? row.text
@@ -48,7 +47,7 @@ export function buildExamples(
         share *
         (row.label === "legit" ? HIDDEN_TEXT_COST : 1) *
         (row.split ? REAL_TEXT_COST : 1),
-      doubt: row.label === "scam" && row.split ? PUBLIC_SCAM_DOUBT : OTHER_DOUBT,
+      doubt: row.label === "scam" && row.split ? PUBLIC_SCAM_DOUBT : 0,
     }
   }
 

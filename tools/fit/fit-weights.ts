@@ -14,14 +14,14 @@ export interface Weight {
 }
 
 /** How sharply the chance of junk rises around a score of 1.0. */
-const STEEPNESS = Number(process.env.K ?? 5)
-const PULL_TO_PRIOR = Number(process.env.L2 ?? 15)
+const STEEPNESS = 5
+const PULL_TO_PRIOR = 15
 const STEPS = 400
 const FIRST_STEP_SIZE = 0.03
 /** A lighter rule would only clutter the reasons. */
 const LIGHTEST = 0.03
 
-export function scoreOf({ matches }: Example, weights: ArrayLike<number>): number {
+function scoreOf({ matches }: Example, weights: ArrayLike<number>): number {
   let score = 0
   for (const rule of matches) score += weights[rule]
   return score

@@ -2,12 +2,15 @@
 import { parseRules, type Rule } from "../../compiler/sources/parse-rules"
 import { plainWords, splitSourceLines } from "../../compiler/sources/source-lines"
 import type { LabelledText } from "../labelled/labelled-texts"
-import { clusterOf, type Example } from "./examples"
+import { clusterOf } from "./examples"
+
+export const PHRASES_FILE = "phrases.rules"
+const ID_PREFIX = "phrase."
 
 const FEWEST_CAMPAIGNS = 6
-const FEWEST_SOURCES = 2
-/** Among texts with a suspect link or a callback. */
-const SCAMS_PER_REAL_TEXT = 5
+/** So that no phrase is just a habit of the model that wrote our own texts. */
+const FEWEST_REAL_CAMPAIGNS = 2
+const SCAMS_PER_LEGITIMATE_TEXT = 3
 
 /** Their collectors stripped punctuation and word endings, so their form gives them away. */
 const ALTERED_SOURCE = /^(spamhunter|spamdam)/
@@ -20,7 +23,7 @@ const FUNCTION_WORDS = new Set(
   )
 )
 /** What links, masks and contractions leave behind. */
-const LEFTOVER = /\d|^(x+|https?|www|com|url|user|stop|ve|re|ll|nt|[b-df-hj-np-tv-xz])$/
+const LEFTOVER = /\d|^(x+|https?|www|com|url|user|stop|ve|re|ll|nt|[b-np-xz])$/
 
 export interface Phrase {
   words: string
@@ -36,11 +39,11 @@ function phrasesIn(text: string, names: Set<string>): Set<string> {
   return new Set(runs.map((run) => run.join(" ")))
 }
 
-/** Phrases of several campaigns and sources. An organisation's name is never one. */
+/** Phrases of several campaigns, and of few legitimate texts. A name is never one. */
 export function proposePhrases(rows: LabelledText[], names: string[]): Phrase[] {
   const nameWords = new Set(names.map((name) => plainWords(name).join("")))
   const uses = new Map<string, LabelledText[]>()
-  for (const row of rows.filter(({ label }) => label === "scam")) {
+  for (const row of rows) {
     for (const words of phrasesIn(row.text, nameWords)) {
       if (!uses.has(words)) uses.set(words, [])
       uses.get(words)?.push(row)
@@ -48,41 +51,35 @@ export function proposePhrases(rows: LabelledText[], names: string[]): Phrase[] 
   }
 
   return [...uses]
-    .filter(([, found]) => {
-      const sources = found.flatMap(({ source }) =>
-        ALTERED_SOURCE.test(source) ? [] : source
-      )
-      const campaigns = new Set(found.map(clusterOf))
-      return campaigns.size >= FEWEST_CAMPAIGNS && new Set(sources).size >= FEWEST_SOURCES
+    .flatMap(([words, found]): Phrase[] => {
+      const scams = found.filter(({ label }) => label === "scam")
+      const campaigns = new Set(scams.map(clusterOf)).size
+      const legitimate = new Set(found.map(clusterOf)).size - campaigns
+      const realCampaigns = new Set(scams.filter(({ split }) => split).map(clusterOf))
+        .size
+      const isTelling =
+        campaigns >= Math.max(FEWEST_CAMPAIGNS, legitimate * SCAMS_PER_LEGITIMATE_TEXT) &&
+        realCampaigns >= FEWEST_REAL_CAMPAIGNS &&
+        scams.some(({ source }) => !ALTERED_SOURCE.test(source))
+      if (!isTelling) return []
+      const spanish = scams.filter(({ lang }) => lang === "es").length
+      return [{ words, lang: spanish * 2 > scams.length ? "es" : "en" }]
     })
-    .sort(([a], [b]) => a.localeCompare(b, "en"))
-    .map(([words, found]) => {
-      const spanish = found.filter(({ lang }) => lang === "es").length
-      return { words, lang: spanish * 2 > found.length ? "es" : "en" }
-    })
+    .sort((a, b) => a.words.localeCompare(b.words, "en"))
 }
 
-/** For each rule, whether these examples show it often enough, and in scams above all. */
-export function haveSupport(examples: Example[], ruleCount: number): boolean[] {
-  const campaigns = Array.from({ length: ruleCount }, () => ({
-    scam: new Set<string>(),
-    legit: new Set<string>(),
-  }))
-  for (const { row, matches } of examples) {
-    for (const rule of matches) campaigns[rule][row.label].add(clusterOf(row))
-  }
-  return campaigns.map(
-    ({ scam, legit }) =>
-      scam.size >= Math.max(FEWEST_CAMPAIGNS, legit.size * SCAMS_PER_REAL_TEXT)
-  )
-}
-
-export function phraseSource({ words, lang }: Phrase, weight: number): string {
-  const id = `phrase.${words.replace(" ", "-")}`
+export function phraseSource({
+  id,
+  weight,
+  lang,
+}: Pick<Rule, "id" | "weight" | "lang">): string {
+  const words = id.slice(ID_PREFIX.length).replace("-", " ")
   return `rule ${id} ${weight} ${lang} wording\n  all ${words}, @suspect-way\n`
 }
 
 export function phraseRules(phrases: Phrase[]): Rule[] {
-  const source = phrases.map((phrase) => phraseSource(phrase, 1)).join("")
-  return parseRules(splitSourceLines("proposed phrases", source)).rules
+  const source = phrases.map(({ words, lang }) =>
+    phraseSource({ id: ID_PREFIX + words.replace(" ", "-"), weight: 0, lang })
+  )
+  return parseRules(splitSourceLines(PHRASES_FILE, source.join(""))).rules
 }
