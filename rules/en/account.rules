@@ -80,6 +80,7 @@ list device-infected
   (computer | device | phone | iphone | pc | laptop | router | ip | network | windows) ..5 (hacked | compromis* | at risk | breached | exposed)
   (windows | antivirus | firewall | protection) ..3 (expired | suspend* | disabled | license | licence)
   (icloud | cloud | photos) ..6 (full | deleted | erased | lost) | (lost | missing) (iphone | ipad) ..5 (found | located)
+  computer ..5 (sending | leaking) | certified technician
 
 list bank-word
   bank | banking | credit union | fcu | debit card | credit card | atm card

@@ -5,6 +5,7 @@ list call-word
   helpline | hotline | helpdesk | desk | line | support | care | whatsapp | text | txt | message | sms
   toll free | customer service | enquiries | agent
   inf | info | queries | questions | cancellations
+  dept | department
 
 list reference-word
   order | tracking | ref | reference | invoice | account | acct | case | claim | policy | ticket | id
@@ -57,7 +58,7 @@ list reopen-trick
   (reply | respond | send) (y | 1) ..5 (link | payment page | quit | exit)
 
 list asks-secret
-  !(never | not | dont | wont) ..6 (reply | respond | text | send | provide | give | read | tell | forward | confirm | verify) ..6 @secret
+  !(never | not | dont | wont) ..6 (reply | respond | text | send | provide | give | read | tell | forward | confirm | verify) ..6 @wanted-secret
   have ..6 (!(insurance | id | member) (card | ssn | pin)) ..3 (ready | hand | handy) | with ..2 (ssn | pin | password | card number* | (bank | debit) (card | details | info))
   code ..4 (sent | went) ..8 (send | read | forward | text) (it | that | me) | send ..2 name ..4 (address | age | bank | occupation)
   enter ..3 (ssn | card number | 16 digit*) | need your (ssn | pin | card number)
@@ -79,3 +80,10 @@ list odd-payment
 list secrecy
   (dont | not) (tell | mention | discuss) ..3 (anyone | anybody | mom | mum | dad | family | staff | bank)
   between us | keep ..3 (secret | quiet | confidential | private) | discreet* | tell no one | gag order
+
+# Not the PIN of "Reply YES or NO. We will never ask for your PIN".
+list wanted-secret
+  !@never ..6 @secret
+
+list never
+  never | wont | will not | (dont | not) (share | ask | give | need) | nobody | no one

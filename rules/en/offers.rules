@@ -40,6 +40,7 @@ list loan-offer
   (loan | funding | cash advance | credit line) ..6 (approved | accepted | preapproved | ready | available) | (approved | preapproved | pre approved) ..5 (<amount> | loan)
   (no | bad | regardless of | without) credit | (loan | debt | tax) ..1 (forgiv* | relief | write off | written off | discharge | settlement) | (wipe | erase | eliminate | write off) ..4 debt*
   forgiveness | tax resolution | (lower | drop | reduce) your ..1 (rate | interest | debt)
+  qualify for ..2 interest
 
 list advance-fee
   (processing | release | activation | transfer | insurance | clearance | handling | upfront | refundable | port | registration | one time) ..1 (fee | fees | deposit)

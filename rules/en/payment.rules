@@ -47,6 +47,7 @@ list auto-renewed
   (invoice | receipt) ..8 <amount>
   (plan | cover | membership) ..4 (extended | lapsed) ..6 <amount> | (taken | debited | charged | deducted) ..2 automatically
   order id
+  (norton | mcafee | antivirus | geek squad) ..6 <amount>
 
 list dear-item
   iphone* | macbook* | ipad* | airpods | playstation | ps5 | xbox | galaxy | laptop | oled | smart tv | apple watch | dyson

@@ -7,7 +7,7 @@ list care
   appointment* | appt | procedure | operation | transplant | oxygen | pacemaker | glucose | symptoms | carer | caregiver | care (home | team) | aide
   vet | veterinar* | dog | cat | school | daycare | nursery | fell | fall | fallen | injured | unwell | collapsed | pendant
   your (mother | father | mom | mum | dad | husband | wife | son | daughter | sister | brother | grandson | granddaughter | child)
-  neighbor* | neighbour* | next door | downstairs | upstairs | landlord | tenant* | resident* | plumber | electrician | engineer | technician
+  neighbor* | neighbour* | next door | downstairs | upstairs | landlord | tenant* | resident* | plumber | electrician | (engineer | technician) (is | will | arriv* | visit*)
   driver | outside | buzzer | doorbell | gate | your (door | house | home | flat | apartment | garage | car | yard | garden | ride | taxi)
   (call | ring | phone) me | leak* | flood* | burst | fire | smoke | alarm | gas (smell | odor) | carbon monoxide | boil | outage | power cut
   evacuat* | shelter | tornado | hurricane | wildfire | storm | 911 | 999 | recall* | missing (person | child | adult) | funeral | towed

@@ -34,6 +34,7 @@ list new-device
   (cambio | cambiado | cambiar | restablec*) ..2 (contrasena | clave | correo | telefono) | (duplicado | portabilidad | cambio) de ..1 (sim | linea | numero)
   (vinculad* | agregad* | anadid*) ..3 (nueva | nuevo | otro)
   (agreg* | anad* | alta de) ..2 (destinatario | beneficiario) | (modificad* | aumentad*) ..2 limite
+  (inscrit* | abiert* | enlazad* | activad*) (en | a) otro
 
 list not-you
   (no | sino) (fue | fuiste | ha sido | has sido | es | era) (usted | ud | vos) | (no | sino) (fuiste | has sido | eres) tu | si no (fuiste | has sido | ha sido)
@@ -64,6 +65,7 @@ list verify-details
   (siguiente | realice | complete | realiza | completa) ..1 (verificacion | validacion) | verifique* | verifica | verifical* | verificate | verificarl* | valide | identifiquese | identificate
   no ..2 (podido | pudimos | pudo | podemos) (verificar | validar | confirmar)
   verificar (aqui | ahora | en)
+  (indique | indica | introduzca | registre | registra) (su | tu) tarjeta
 
 list restore-access
   reactiv* | desbloque* | restablec* | reestablec* | restaure | restaurar* | restaurel* | rehabilitar* | (activarl* | activel* | actival* | habilitarl* | recuperarl*)

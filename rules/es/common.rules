@@ -51,10 +51,11 @@ list reopen-trick
   (respond* | conteste | envie) (y | 1) ..4 (enlace | link)
 
 list asks-secret
-  !(nunca | no | jamas | ni) ..5 (respond* | envie* | envia | enviame | mande* | manda* | proporcion* | facilit* | indique | indica | dicte | lea | diga | dime | dame | confirm* | necesit* | pasa* | reenvi* | tenga | digite | comparta | mande | dicta* | comparti | escrib*) ..6 @secret
+  !(nunca | no | jamas | ni) ..5 (respond* | contest* | envie* | envia | enviame | mande* | manda* | proporcion* | facilit* | indique | indica | dicte | lea | diga | dime | dame | confirm* | necesit* | pasa* | reenvi* | tenga | digite | comparta | mande | dicta* | comparti | escrib*) ..6 @wanted-secret
   (codigo | clave) ..10 (me lo (dice | dices | pasa | pasas | manda | mandas | reenvias) | pasamelo | reenviamelo | dimelo)
   (codigo | clave) ..10 me lo ..1 (pas* | mand* | envi* | dec* | dic*)
   (llam* | marque) ..3 con su tarjeta | tenga ..3 tarjeta* | dicte su tarjeta | (usuario | tarjeta) y (contrasena | clave | pin | nip)
+  (llam* | marque | comuniqu*) ..8 con ..2 @wanted-secret | (dicte | dicta | dictanos | lea) el codigo
 
 list secret
   (12 | 24) palabras | clave de ..2 (banco | tarjeta) | nip | cvv | contrasena | (su | tu | la | sus | tus) (clave | claves | pin | token) | (su | tu | de) seguro social | frase (semilla | de recuperacion)
@@ -67,7 +68,11 @@ list odd-payment
   pag* ..2 (por | con | via) (zelle | cash app | ath movil) | cuenta (segura | de seguridad | puente | de resguardo)
   cuenta (protegida | de respaldo) | anydesk | teamviewer | compart* pantalla | (mover* | traslad* | transfer*) (sus | tus) (ahorros | fondos) | mensajero ..3 recoger*
   cuenta (espejo | alterna) | resguardar su dinero | pag* ..1 (por | con) bizum
+  (vaya | anda | ve) (a un | al) cajero | desde el cajero | (dinero | efectivo) (o | y) ..1 joyas | sus joyas | deposit* ..2 por (zelle | nequi | yape)
 
 list secrecy
   no ..2 (diga | digas | cuente | cuentes | comente | comentes | avise) ..3 (nadie | familia* | mama | papa | padres) | entre nosotros | confidencial | discrecion
   discreto | no (vaya | llame) (al | a su) (banco | oficina | sucursal)
+
+list never
+  nunca | jamas | no (le | te | comparta | compartas | pedimos | solicitamos | de | des) | nadie

@@ -13,10 +13,12 @@ list phone-lost
   (telefono | movil | celular | el) de (un | una) (amig* | companer*) | (telefono | movil | celular | numero) prestado
   el otro ..4 (agua | rompio | perdi | robaron)
   (el | mi) (otro | anterior | viejo) ..3 (no (funciona | sirve | va) | roto) | (sin | quede sin) (telefono | movil | cel | celular) | echo a perder
+  robado el (bolso | movil)
 
 list new-number
   (nuevo | otro) (numero | num | telefono | movil | celular | cel) | (numero | telefono | movil | celular) (nuevo | temporal | provisional) | (cambie | cambiado) ..2 (numero | telefono | celular | movil)
   (guarda* | agenda* | borra* | apunta*) ..2 (numero | este | anterior | viejo)
+  numero es (provisional | temporal)
 
 list asks-money
   (pagar | abonar | hacer) ..2 (factura* | recibo* | renta | alquiler | pago | transferencia | multa | deuda | algo) | (necesito | ocupo | urge | falta* | requiere) ..4 (dinero | plata | lana | @money | pago | transferencia | deposito)
@@ -37,3 +39,4 @@ list in-trouble
   (estoy | tuve | tengo | me) ..3 (lio | apuro* | problema* | accidente | detenid* | detuvieron | arrestaron | preso | varad* | choque | asaltaron | carcel | aduana)
   no puedo (hablar | llamar* | contestar) | no me llame* | microfono
   ya cruce | me paro la policia | para soltarme
+  (hijo | hija | nieto | nieta | sobrin*) ..2 detenid*

@@ -5,6 +5,7 @@ list won
   loteria | (primer | segundo | tercer) (lugar | premio | puesto)
   (te | le) ha tocado | (le | te) (premia | premian | premiamos) | favorecid* | resultados del sorteo | (nombre | numero) ..5 sorteo
   obtuviste ..3 lugar | (lugar | puesto) en ..1 sorteo | ganaron
+  <start> ..1 gano | premia (tu | su) | ud gano
 
 list congratulations
   felicidades | felicitaciones | enhorabuena | felicita* | buenas noticias
@@ -22,12 +23,14 @@ list points-expiring
 list thanks-for-paying
   (factura | pago | recibo) ..5 (pagad* | procesad* | recibid*) ..12 (regalo | premio | obsequio | recompensa)
   (encuesta | preguntas | cuestionario) ..8 (regalo | premio | gratis | gane | gana | @money)
+  regala* ..12 preguntas
 
 list money-waiting
   (reembolso | devolucion | reintegro | compensacion | indemnizacion | deposito | fondos | giro | remesa | dinero | transferencia) ..7 (pendiente* | disponible* | aprobad* | esperando | sin reclamar | retenid* | listo)
   (reembolso | devolucion | reintegro | compensacion | reembolsar*) ..3 @money | saldo a favor | (le | te) (debemos | enviaron | envio | ha enviado) ..2 (@money | dinero | bizum)
   (tiene | tienes) un credito de @money | (localizado | encontrado | recuperado) @money | (por error | sin querer) ..12 (devolv* | regres*)
   (depositamos | mande | envie | enviado | hecho | consignacion) ..6 (por error | sin querer | equivocacion)
+  (le | te) (debe | devuelve) ..3 @money | @money (a | por | sin) cobrar | retroactivo
 
 list loan-offer
   (prestamo* | credito) ..6 (aprobad* | preaprobad* | autorizad* | listo | concedid*) | (aprobad* | preaprobad* | autoriza) ..4 (@money | prestamo*)
@@ -40,6 +43,7 @@ list advance-fee
   solo (pague | paga | cubra | falta) | para liberar*
   por adelantado | anticipo | adelantar | tiempo compartido | (cubra | cubre) ..2 (tramite | impuesto* | envio | manejo | gastos) | depositando | solo (faltan | hay que pagar)
   deposite ..3 (fianza | apertura | gestion | tramite) | cubra (el | la | los) | pague solo
+  solo (impuestos | pagas | abonas | cancele) | para ..1 (papeleo | tramite) deposit*
 
 list job-offer
   (trabaj* | empleo* | puesto* | vacante* | emplead* | personal) ..4 (desde (casa | su casa | tu casa | el (movil | celular)) | remoto | (tiempo | jornada) parcial | medio tiempo | media jornada | en linea | online)
@@ -58,6 +62,7 @@ list investment
   sin riesgo | recuper* ..4 (perdid* | estafad* | robad* | inversion) | (sus | tus) (bitcoin* | criptomonedas)
   grupo vip | (accion | acciones) que subir* | cuenta de (trading | inversion) | (gano | ganamos) <digits> (semanal | mensual | diario) | (invers* | invier*) ..10 (asegurad* | garantizad*)
   con @money (recib* | gan*) @money | (cero | sin) riesgo | duplicamos (tu | su) (dinero | inversion)
+  con @money cobr* @money
 
 list inheritance
   (una | su | tu) herencia | hereder* | difunt* | mismo apellido | (donar* | donacion | repartir) ..6 millones | millones de (dolares | euros)

@@ -15,12 +15,14 @@ list fine-owed
   (pag* | abon* | liquid* | tiene | tienes | dispone) ..4 (multa* | sancion* | infraccion* | comparendo*) | fotomulta*
   (factura | ticket | deuda) de (estacionamiento | aparcamiento | parqueo) | zona azul | luz roja | foto deteccion | (multa | sancion) de @money | notifica* ..2 infraccion
   radar ..6 vehiculo | denuncia por ..2 (estacionamiento | velocidad) | sera multad*
+  (boleto | boleta | ticket) de (estacionamiento | transito)
 
 list penalty-threat
   (accion | acciones | proceso | medidas | via | cobro) (legal* | judicial* | ejecutiv* | coactiv* | juridic*) | embarg* | demanda | apremio | confisca* | decomis*
   (licencia | registro | matricula | placas | carnet | permiso) ..6 (suspend* | suspension | revoc* | cancelad* | retirad*)
   (suspend* | suspension | revoc* | retirada) ..4 (licencia | registro | matricula | carnet)
   buro de credito | (historial | puntaje) (crediticio | de credito) | asnef | recargo* | (cargos | multas | sanciones) adicionales | se (duplica* | incrementa*)
+  demandamos | avisamos a (migracion | inmigracion) | remolcad*
 
 list cut-off
   (luz | electric* | gas | agua | energia | suministro | servicio | contador | medidor) ..7 (corte | cortad* | cortar* | desconect* | desconexion* | suspend* | precint*)

@@ -1,57 +1,87 @@
 # Written by `npm run fit`, which replaces this file.
 
-rule phrase.activar 0.03 es wording
+rule phrase.activar 0.04 es wording
   all activar, @suspect-way
-rule phrase.actualizacion 0.11 es wording
+rule phrase.actualizacion 0.08 es wording
   all actualizacion, @suspect-way
-rule phrase.bancaria 0.07 es wording
-  all bancaria, @suspect-way
-rule phrase.clic 0.04 es wording
-  all clic, @suspect-way
-rule phrase.cuenta-ha 0.08 es wording
+rule phrase.agente 0.03 es wording
+  all agente, @suspect-way
+rule phrase.cancelarlo 0.1 es wording
+  all cancelarlo, @suspect-way
+rule phrase.contacte 0.07 es wording
+  all contacte, @suspect-way
+rule phrase.cuenta-ha 0.07 es wording
   all cuenta ha, @suspect-way
-rule phrase.cuenta-si 0.14 es wording
+rule phrase.cuenta-si 0.05 es wording
   all cuenta si, @suspect-way
-rule phrase.datos 0.07 es wording
+rule phrase.datos 0.06 es wording
   all datos, @suspect-way
+rule phrase.desea 0.18 es wording
+  all desea, @suspect-way
+rule phrase.dinero 0.2 es wording
+  all dinero, @suspect-way
+rule phrase.embargo 0.1 es wording
+  all embargo, @suspect-way
 rule phrase.en-nuestro 0.05 es wording
   all en nuestro, @suspect-way
 rule phrase.estimado 0.2 es wording
   all estimado, @suspect-way
-rule phrase.importe 0.2 es wording
+rule phrase.fianza 0.16 es wording
+  all fianza, @suspect-way
+rule phrase.hoy-por 0.18 es wording
+  all hoy por, @suspect-way
+rule phrase.importe 0.09 es wording
   all importe, @suspect-way
-rule phrase.informa 0.04 es wording
-  all informa, @suspect-way
-rule phrase.ingrese 0.13 es wording
+rule phrase.ingrese 0.14 es wording
   all ingrese, @suspect-way
-rule phrase.intento 0.13 es wording
+rule phrase.intento 0.15 es wording
   all intento, @suspect-way
 rule phrase.la-entrega 0.09 es wording
   all la entrega, @suspect-way
-rule phrase.le-informa 0.06 es wording
-  all le informa, @suspect-way
-rule phrase.localizado 0.04 es wording
-  all localizado, @suspect-way
-rule phrase.los-pasos 0.2 es wording
+rule phrase.llamando-al 0.2 es wording
+  all llamando al, @suspect-way
+rule phrase.los-pasos 0.19 es wording
   all los pasos, @suspect-way
+rule phrase.los-proximos 0.09 es wording
+  all los proximos, @suspect-way
+rule phrase.marque 0.05 es wording
+  all marque, @suspect-way
+rule phrase.multa 0.15 es wording
+  all multa, @suspect-way
+rule phrase.necesito 0.1 es wording
+  all necesito, @suspect-way
 rule phrase.nombre 0.2 es wording
   all nombre, @suspect-way
 rule phrase.paquete-de 0.2 es wording
   all paquete de, @suspect-way
+rule phrase.para-activar 0.03 es wording
+  all para activar, @suspect-way
 rule phrase.pasos 0.2 es wording
   all pasos, @suspect-way
 rule phrase.premio 0.15 es wording
   all premio, @suspect-way
-rule phrase.realizado 0.2 es wording
+rule phrase.proceso 0.2 es wording
+  all proceso, @suspect-way
+rule phrase.proximos 0.09 es wording
+  all proximos, @suspect-way
+rule phrase.realizado 0.19 es wording
   all realizado, @suspect-way
-rule phrase.retenida 0.03 es wording
-  all retenida, @suspect-way
 rule phrase.seguridad 0.12 es wording
   all seguridad, @suspect-way
-rule phrase.sido-usted 0.2 es wording
+rule phrase.seguro-social 0.04 es wording
+  all seguro social, @suspect-way
+rule phrase.sera 0.17 es wording
+  all sera, @suspect-way
+rule phrase.sido-bloqueada 0.03 es wording
+  all sido bloqueada, @suspect-way
+rule phrase.sido-usted 0.15 es wording
   all sido usted, @suspect-way
-rule phrase.siga-los 0.12 es wording
+rule phrase.siga-los 0.11 es wording
   all siga los, @suspect-way
+rule phrase.soporte 0.2 es wording
+  all soporte, @suspect-way
+rule phrase.soy-yo 0.2 es wording
+  all soy yo, @suspect-way
 rule phrase.su-identidad 0.1 es wording
   all su identidad, @suspect-way
 rule phrase.su-nombre 0.2 es wording
@@ -64,9 +94,17 @@ rule phrase.su-servicio 0.2 es wording
   all su servicio, @suspect-way
 rule phrase.su-usuario 0.06 es wording
   all su usuario, @suspect-way
-rule phrase.suspendido 0.09 es wording
+rule phrase.suspendido 0.05 es wording
   all suspendido, @suspect-way
+rule phrase.tarjeta-en 0.14 es wording
+  all tarjeta en, @suspect-way
+rule phrase.tarjeta-para 0.05 es wording
+  all tarjeta para, @suspect-way
 rule phrase.tarjetas 0.2 es wording
   all tarjetas, @suspect-way
-rule phrase.usuario 0.06 es wording
+rule phrase.tarjetas-de 0.04 es wording
+  all tarjetas de, @suspect-way
+rule phrase.usuario 0.05 es wording
   all usuario, @suspect-way
+rule phrase.y-clave 0.06 es wording
+  all y clave, @suspect-way

@@ -6,7 +6,7 @@ list care
   dialisis | quimio* | cardiolog* | oncolog* | dentista | terapia | uci | ambulancia | cita | citas | consulta | operacion de | intervencion | trasplante | oxigeno | marcapasos | glucosa | sintomas
   cuidador* | residencia de | teleasistencia | veterinari* | perro | perrit* | gato | escuela | colegio | guarderia | se (cayo | ha caido) | caida | herid* | desmay* | fiebre
   (su | tu) (madre | padre | mama | papa | esposo | esposa | marido | mujer | hijo | hija | herman* | nieto | nieta)
-  vecin* | casero | casera | inquilin* | residentes | portero | conserje | plomero | fontanero | electricista | tecnico
+  vecin* | casero | casera | inquilin* | residentes | portero | conserje | plomero | fontanero | electricista | tecnico (esta | llega* | ira | pasara | de)
   repartidor* | conductor | chofer | afuera | abajo | timbre | porton | (su | tu | la) (puerta | casa | piso | apartamento | garaje | cochera | coche | carro | taxi)
   llameme | llamame | marqueme | marcame | fuga | gotera | inunda* | incendio | fuego | humo | alarma | olor a gas | monoxido | hervir | apagon
   evacu* | refugio | albergue | tornado | huracan | sismo | tormenta | 112 | desaparecid* | funeral | grua

@@ -4,7 +4,7 @@ rule parcel-stuck.link 0.12 delivery deliveryProblem
   all @parcel-stuck, @open-link
 rule parcel-stuck.suspect-link 0.3 delivery deliveryProblem
   all @parcel-stuck, @suspect-link
-rule parcel-stuck.brand-link 0.03 delivery deliveryProblem
+rule parcel-stuck.brand-link 0 delivery deliveryProblem
   all @parcel-stuck, @open-link, @organisation
 rule parcel-stuck.call 0 delivery deliveryProblem
   all @parcel-stuck, @callback
@@ -18,23 +18,23 @@ rule bad-address.suspect-link 0.31 delivery deliveryProblem
 rule bad-address.call 0 delivery deliveryProblem
   all @bad-address, @callback
 
-rule parcel-fee.link 0.49 delivery debt
+rule parcel-fee.link 0.48 delivery debt
   all @parcel-fee, @open-link
-rule parcel-fee.suspect-link 0.32 delivery debt
+rule parcel-fee.suspect-link 0.3 delivery debt
   all @parcel-fee, @suspect-link
 rule parcel-fee.call 0 delivery debt
   all @parcel-fee, @callback
 
-rule rebook.link 0.1 delivery deliveryProblem
+rule rebook.link 0.11 delivery deliveryProblem
   all @rebook, @open-link
-rule rebook.suspect-link 0.1 delivery deliveryProblem
+rule rebook.suspect-link 0.11 delivery deliveryProblem
   all @rebook, @suspect-link
 rule rebook.call 0 delivery deliveryProblem
   all @rebook, @callback
 
 rule parcel-notice.link 0 delivery wording
   all @parcel-notice, @open-link
-rule parcel-notice.suspect-link 0 delivery wording
+rule parcel-notice.suspect-link 0.04 delivery wording
   all @parcel-notice, @suspect-link
 rule parcel-notice.call 0 delivery wording
   all @parcel-notice, @callback

@@ -11,12 +11,12 @@ rule eligible.link 0.24 prize
   all @eligible, @open-link
 rule eligible.suspect-link 0 prize
   all @eligible, @suspect-link
-rule eligible.call 0.15 prize
+rule eligible.call 0.14 prize
   all @eligible, @callback
 
 rule arrest-threat.link 0.62 payment authority
   all @arrest-threat, @open-link
-rule arrest-threat.call 0.18 payment authority
+rule arrest-threat.call 0.17 payment authority
   all @arrest-threat, @callback
 
 rule papers-at-risk.link 0 authority
@@ -30,8 +30,8 @@ rule health-bait.link 0.28 authority
   all @health-bait, @open-link
 rule health-bait.suspect-link 0.25 authority
   all @health-bait, @suspect-link
-rule health-bait.call 0.04 authority
+rule health-bait.call 0.05 authority
   all @health-bait, @callback
 
-rule official-title.call 0.18 authority
+rule official-title.call 0.15 authority
   all @official-title, @callback

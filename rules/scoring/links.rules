@@ -11,9 +11,9 @@ rule link.odd 0 urlDomain oddLink
   all @odd-link
 
 # Posing as an organisation
-rule link.name-in-host 0.77 min=0.4 urlDomain imitatedName
+rule link.name-in-host 0.72 min=0.4 urlDomain imitatedName
   all <name-in-host>, @open-link
-rule link.name-in-host.with-lure 0.23 min=0.2 urlDomain imitatedName
+rule link.name-in-host.with-lure 0.25 min=0.2 urlDomain imitatedName
   all <name-in-host>, @suspect-link, @lure
 rule link.weak-name-in-host 0.64 urlDomain imitatedName
   all <weak-name-in-host>, @open-link
@@ -33,7 +33,7 @@ rule link.fake-ending.with-lure 0.2 min=0.2 urlDomain imitatedName
   all <fake-ending>, @suspect-link, @lure
 rule link.user-info 0.6 min=0.6 urlDomain imitatedName
   all <user-info>, @open-link
-rule link.user-info.with-lure 0.2 urlDomain imitatedName
+rule link.user-info.with-lure 0.19 urlDomain imitatedName
   all <user-info>, @suspect-link, @lure
 rule link.name-in-path 0.58 urlDomain imitatedName
   all <name-in-path>, @open-link
@@ -43,15 +43,15 @@ rule link.name-in-path.with-lure 0.22 urlDomain imitatedName
 # Hiding who is behind it
 rule link.shortener 0.13 urlDomain hiddenLink
   all <shortener>, @open-link
-rule link.shortener.with-lure 0.33 urlDomain hiddenLink
+rule link.shortener.with-lure 0.32 urlDomain hiddenLink
   all <shortener>, @suspect-link, @lure
 rule link.shared-host 0.23 urlDomain hiddenLink
   all <shared-host>, @open-link
-rule link.shared-host.with-lure 0.52 min=0.2 urlDomain hiddenLink
+rule link.shared-host.with-lure 0.5 min=0.2 urlDomain hiddenLink
   all <shared-host>, @suspect-link, @lure
 rule link.chat-link 0 urlDomain hiddenLink
   all <chat-link>, @open-link
-rule link.chat-link.with-lure 0.11 urlDomain hiddenLink
+rule link.chat-link.with-lure 0.09 urlDomain hiddenLink
   all <chat-link>, @suspect-link, @lure
 rule link.ip-address 0.5 min=0.5 urlDomain hiddenLink
   all <ip-address>, @open-link
@@ -65,7 +65,7 @@ rule link.disguised-host.with-lure 0.2 min=0.2 urlDomain disguise
   all <disguised-host>, @suspect-link, @lure
 
 # Made up, or bought to be thrown away
-rule link.risky-ending 0.44 min=0.35 urlDomain oddLink
+rule link.risky-ending 0.43 min=0.35 urlDomain oddLink
   all <risky-ending>, @open-link
 rule link.risky-ending.with-lure 0.25 min=0.25 urlDomain oddLink
   all <risky-ending>, @suspect-link, @lure
@@ -81,7 +81,7 @@ rule link.hyphens-in-host 0.5 urlDomain oddLink
   all <hyphens-in-host>, @open-link
 rule link.hyphens-in-host.with-lure 0.15 urlDomain oddLink
   all <hyphens-in-host>, @suspect-link, @lure
-rule link.file-path 0.67 urlDomain oddLink
+rule link.file-path 0.66 urlDomain oddLink
   all <file-path>, @open-link
 rule link.file-path.with-lure 0.17 urlDomain oddLink
   all <file-path>, @suspect-link, @lure
@@ -95,17 +95,17 @@ rule link.cheap-ending.with-lure 0.1 min=0.1 urlDomain unknownLink
   all <cheap-ending>, @suspect-link, @lure
 rule link.rare-ending.with-lure 0 urlDomain unknownLink
   all <rare-ending>, @suspect-link, @lure
-rule link.dot-com.with-lure 0.22 urlDomain unknownLink
+rule link.dot-com.with-lure 0.21 urlDomain unknownLink
   all <dot-com>, @suspect-link, @lure
 rule link.no-www.with-lure 0 urlDomain unknownLink
   all <no-www>, @suspect-link, @lure
-rule link.bait-in-subdomain.with-lure 0.07 urlDomain unknownLink
+rule link.bait-in-subdomain.with-lure 0.06 urlDomain unknownLink
   all <bait-in-subdomain>, @suspect-link, @lure
 rule link.bait-in-path.with-lure 0 urlDomain unknownLink
   all <bait-in-path>, @suspect-link, @lure
 rule link.digits-in-domain.with-lure 0.33 urlDomain unknownLink
   all <digits-in-domain>, @suspect-link, @lure
-rule link.hyphen-in-domain.with-lure 0.29 urlDomain unknownLink
+rule link.hyphen-in-domain.with-lure 0.27 urlDomain unknownLink
   all <hyphen-in-domain>, @suspect-link, @lure
 rule link.short-domain.with-lure 0 urlDomain unknownLink
   all <short-domain>, @suspect-link, @lure
@@ -128,13 +128,13 @@ rule link.throwaway-with-code 0.56 urlDomain oddLink
   none <short-domain>, <subdomain>
 rule link.random-domain 0.45 min=0.2 urlDomain oddLink
   all <random-domain>, <unrelated-domain>, @open-link
-rule link.cheap-and-unrelated 0.13 urlDomain oddLink
+rule link.cheap-and-unrelated 0.12 urlDomain oddLink
   all <cheap-ending>, <unrelated-domain>, @open-link, @lure
 rule link.risky-and-unrelated 0.34 urlDomain oddLink
   all <risky-ending>, <unrelated-domain>, @open-link
 rule link.bait-with-hyphen 0.09 urlDomain oddLink
   all <bait-in-domain>, <hyphen-in-domain>, @open-link
-rule link.name-with-bait 0.27 urlDomain imitatedName
+rule link.name-with-bait 0.28 urlDomain imitatedName
   all <name-in-host> | <weak-name-in-host> | <near-name>, <bait-in-domain> | <bait-in-subdomain>, @open-link
 
 # Names an organisation, and links somewhere that is not its own
@@ -146,11 +146,11 @@ rule shop-brand.link 0 urlDomain foreignLink
   all @shop-brand, @suspect-link, @lure
 rule shop-brand.odd-link 0 urlDomain foreignLink
   all @shop-brand, @odd-link
-rule courier-brand.link 0.17 urlDomain delivery foreignLink
+rule courier-brand.link 0.16 urlDomain delivery foreignLink
   all @courier-brand, @suspect-link, @lure
-rule courier-brand.odd-link 0.25 urlDomain delivery foreignLink
+rule courier-brand.odd-link 0.26 urlDomain delivery foreignLink
   all @courier-brand, @odd-link
-rule official-brand.link 0.53 urlDomain payment foreignLink
+rule official-brand.link 0.51 urlDomain payment foreignLink
   all @official-brand, @suspect-link, @lure
 rule official-brand.odd-link 0.43 urlDomain payment foreignLink
   all @official-brand, @odd-link
@@ -164,13 +164,13 @@ rule strong-lure.link 0 wording
   all @strong-lure, @open-link
 rule strong-lure.suspect-link 0 wording
   all @strong-lure, @suspect-link
-rule strong-lure.odd-link 0.25 wording
+rule strong-lure.odd-link 0.24 wording
   all @strong-lure, @odd-link
 rule account-lure.link 0 bank accountProblem
   all @account-lure, @open-link
 rule account-lure.suspect-link 0 bank accountProblem
   all @account-lure, @suspect-link
-rule account-lure.odd-link 0.38 bank accountProblem
+rule account-lure.odd-link 0.34 bank accountProblem
   all @account-lure, @odd-link
 rule delivery-lure.link 0 delivery deliveryProblem
   all @delivery-lure, @open-link
@@ -180,17 +180,17 @@ rule delivery-lure.odd-link 0 delivery deliveryProblem
   all @delivery-lure, @odd-link
 rule official-lure.link 0 payment authority
   all @official-lure, @open-link
-rule official-lure.suspect-link 0.05 payment authority
+rule official-lure.suspect-link 0.06 payment authority
   all @official-lure, @suspect-link
 rule official-lure.odd-link 0.15 payment authority
   all @official-lure, @odd-link
-rule offer-lure.link 0.09 prize
+rule offer-lure.link 0.1 prize
   all @offer-lure, @open-link
 rule offer-lure.suspect-link 0 prize
   all @offer-lure, @suspect-link
 rule offer-lure.odd-link 0.21 prize
   all @offer-lure, @odd-link
-rule bank-brand.suspect-link 0.4 urlDomain bank foreignLink
+rule bank-brand.suspect-link 0.41 urlDomain bank foreignLink
   all @bank-brand, @suspect-link
 rule bank-charge.link 0.28 bank unknownCharge
   all @charged | @withdrawal-word, @bank-brand, @suspect-link
@@ -205,9 +205,9 @@ rule prize-with-code.link 0 prize
   all @gift | @won | @money-waiting, <unrelated-domain>, <code-path> | <tiny-path>, @open-link
 rule strong-lure.unrelated-link 0 wording
   all @strong-lure, <unrelated-domain>, @open-link
-rule strong-lure.shortener 0.04 wording
+rule strong-lure.shortener 0.03 wording
   all @strong-lure, <shortener>, @open-link
-rule strong-lure.brand-link 0.03 wording
+rule strong-lure.brand-link 0.05 wording
   all @strong-lure, @organisation, @suspect-link
 rule lure.odd-link 0 wording
   all @lure, @odd-link

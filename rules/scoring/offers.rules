@@ -4,7 +4,7 @@ rule won.link 0.18 prize
   all @won, @open-link
 rule won.suspect-link 0.36 prize
   all @won, @suspect-link
-rule won.call 0.67 prize
+rule won.call 0.65 prize
   all @won, @callback
 rule won.reply 0.94 prize
   all @won, @open-reply
@@ -18,14 +18,14 @@ rule gift.suspect-link 0 prize
   all @gift, @suspect-link
 rule gift.brand-link 0 prize
   all @gift, @open-link, @organisation
-rule gift.call 0.14 prize
+rule gift.call 0.16 prize
   all @gift, @callback
 
 rule claim.link 0 prize
   all @claim, @open-link
 rule claim.suspect-link 0 prize
   all @claim, @suspect-link
-rule claim.brand-link 0.21 prize
+rule claim.brand-link 0.19 prize
   all @claim, @open-link, @organisation
 rule claim.call 0 prize
   all @claim, @callback
@@ -42,20 +42,20 @@ rule thanks-for-paying.link 0.23 prize
 rule thanks-for-paying.suspect-link 0.23 prize
   all @thanks-for-paying, @suspect-link
 
-rule money-waiting.link 0 payment prize
+rule money-waiting.link 0.04 payment prize
   all @money-waiting, @open-link
 rule money-waiting.suspect-link 0 payment prize
   all @money-waiting, @suspect-link
 rule money-waiting.call 0 payment prize
   all @money-waiting, @callback
-rule money-waiting.reply 0.65 payment prize
+rule money-waiting.reply 0.64 payment prize
   all @money-waiting, @open-reply
 
-rule loan-offer.link 0.07 payment prize
+rule loan-offer.link 0.06 payment prize
   all @loan-offer, @open-link
-rule loan-offer.suspect-link 0.13 payment prize
+rule loan-offer.suspect-link 0.12 payment prize
   all @loan-offer, @suspect-link
-rule loan-offer.call 0.07 payment prize
+rule loan-offer.call 0.04 payment prize
   all @loan-offer, @callback
 rule loan-offer.reply 0.93 payment prize
   all @loan-offer, @open-reply
@@ -71,12 +71,12 @@ rule job-offer.link 0.17 easyMoney
   all @job-offer, @open-link
 rule job-offer.suspect-link 0.17 easyMoney
   all @job-offer, @suspect-link
-rule job-offer.call 0.2 easyMoney
+rule job-offer.call 0.18 easyMoney
   all @job-offer, @callback
-rule job-offer.reply 0.56 easyMoney
+rule job-offer.reply 0.55 easyMoney
   all @job-offer, @open-reply
 
-rule easy-pay.link 0.4 easyMoney
+rule easy-pay.link 0.39 easyMoney
   all @easy-pay, @open-link
 rule easy-pay.suspect-link 0.43 easyMoney
   all @easy-pay, @suspect-link
@@ -85,18 +85,18 @@ rule easy-pay.call 0.09 easyMoney
 rule easy-pay.reply 1 easyMoney
   all @easy-pay, @open-reply
 
-rule investment.link 0.54 easyMoney
+rule investment.link 0.53 easyMoney
   all @investment, @open-link
-rule investment.suspect-link 0.31 easyMoney
+rule investment.suspect-link 0.3 easyMoney
   all @investment, @suspect-link
-rule investment.call 0.38 easyMoney
+rule investment.call 0.36 easyMoney
   all @investment, @callback
 rule investment.reply 0.99 easyMoney
   all @investment, @open-reply
 
 rule inheritance.link 0.15 prize
   all @inheritance, @open-link
-rule inheritance.call 0.29 prize
+rule inheritance.call 0.28 prize
   all @inheritance, @callback
 rule inheritance.reply 0.7 prize
   all @inheritance, @open-reply
@@ -108,7 +108,7 @@ rule message-waiting.suspect-link 0.28 wording
 rule message-waiting.call 0.24 wording
   all @message-waiting, @callback
 
-rule chat-app.suspect-link 0.05 wording
+rule chat-app.suspect-link 0.07 wording
   all @chat-app, @suspect-link
-rule chat-app.call 0.36 wording
+rule chat-app.call 0.35 wording
   all @chat-app, @callback

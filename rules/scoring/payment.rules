@@ -2,7 +2,7 @@
 
 rule owed.suspect-link 0 payment debt
   all @owed, @suspect-link
-rule owed.brand-link 0.08 payment debt
+rule owed.brand-link 0.07 payment debt
   all @owed, @open-link, @organisation
 rule owed.call 0 payment debt
   all @owed, @callback
@@ -13,7 +13,7 @@ rule toll-owed.link 0.7 payment debt
   all @toll-owed, @open-link
 rule toll-owed.suspect-link 0.2 payment debt
   all @toll-owed, @suspect-link
-rule toll-owed.call 0.35 payment debt
+rule toll-owed.call 0.36 payment debt
   all @toll-owed, @callback
 rule toll-owed.reply 0.24 payment debt
   all @toll-owed, @open-reply
@@ -22,19 +22,19 @@ rule fine-owed.link 0.41 payment debt
   all @fine-owed, @open-link
 rule fine-owed.suspect-link 0.35 payment debt
   all @fine-owed, @suspect-link
-rule fine-owed.call 0.41 payment debt
+rule fine-owed.call 0.32 payment debt
   all @fine-owed, @callback
-rule fine-owed.reply 0.33 payment debt
+rule fine-owed.reply 0.32 payment debt
   all @fine-owed, @open-reply
 
 rule penalty-threat.link 0.21 payment debt
   all @penalty-threat, @open-link
-rule penalty-threat.suspect-link 0.04 payment debt
+rule penalty-threat.suspect-link 0.05 payment debt
   all @penalty-threat, @suspect-link
-rule penalty-threat.call 0.3 payment debt
+rule penalty-threat.call 0.22 payment debt
   all @penalty-threat, @callback
 
-rule cut-off.suspect-link 0.25 payment debt
+rule cut-off.suspect-link 0.27 payment debt
   all @cut-off, @suspect-link
 rule cut-off.call 0 payment debt
   all @cut-off, @callback
@@ -65,29 +65,29 @@ rule pay-demand.suspect-link 0 payment debt
   all @pay-demand, @suspect-link
 rule pay-demand.call 0 payment debt
   all @pay-demand, @callback
-rule pay-demand.brand-call 0.16 payment debt
+rule pay-demand.brand-call 0.12 payment debt
   all @pay-demand, @callback, @organisation
 
 rule auto-renewed.suspect-link 0 payment unknownCharge
   all @auto-renewed, @suspect-link
-rule auto-renewed.call 0.33 payment unknownCharge
+rule auto-renewed.call 0.35 payment unknownCharge
   all @auto-renewed, @callback
 rule auto-renewed.brand-call 0.24 payment unknownCharge
   all @auto-renewed, @callback, @organisation
 
 rule dear-item.suspect-link 0.21 payment wording
   all @dear-item, @suspect-link
-rule dear-item.call 0.66 payment wording
+rule dear-item.call 0.65 payment wording
   all @dear-item, @callback
 
-rule refund-line.suspect-link 0.42 payment wording
+rule refund-line.suspect-link 0.4 payment wording
   all @refund-line, @suspect-link
-rule refund-line.call 0.27 payment wording
+rule refund-line.call 0.22 payment wording
   all @refund-line, @callback
 
 rule warranty.link 0.15 payment debt
   all @warranty, @open-link
-rule warranty.call 0.35 payment debt
+rule warranty.call 0.32 payment debt
   all @warranty, @callback
 
 rule money.suspect-link 0 payment wording

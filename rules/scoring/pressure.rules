@@ -2,17 +2,17 @@
 
 rule urgent.link 0.37 urgency
   all @urgent, @open-link
-rule urgent.suspect-link 0.04 urgency
+rule urgent.suspect-link 0.05 urgency
   all @urgent, @suspect-link
 
-rule hurry.suspect-link 0.19 urgency
+rule hurry.suspect-link 0.17 urgency
   all @hurry, @suspect-link
-rule hurry.call 0.22 urgency
+rule hurry.call 0.2 urgency
   all @hurry, @callback
 
-rule within-the-hour.suspect-link 0.3 urgency
+rule within-the-hour.suspect-link 0.31 urgency
   all @within-the-hour, @suspect-link
-rule within-the-hour.call 0.35 urgency
+rule within-the-hour.call 0.33 urgency
   all @within-the-hour, @callback
 
 rule alarm-heading.suspect-link 0.42 wording
@@ -20,9 +20,9 @@ rule alarm-heading.suspect-link 0.42 wording
 rule alarm-heading.call 0 wording
   all @alarm-heading, @callback
 
-rule stock-greeting.link 0.35 wording
+rule stock-greeting.link 0.36 wording
   all @stock-greeting, @open-link
-rule stock-greeting.suspect-link 0.11 wording
+rule stock-greeting.suspect-link 0.13 wording
   all @stock-greeting, @suspect-link
 rule stock-greeting.call 0 wording
   all @stock-greeting, @callback
@@ -35,21 +35,24 @@ rule follow-link.suspect-link 0.13 wording
 rule helpdesk.call 0 wording
   all @helpdesk, @callback
 
-rule asks-secret.link 0.54 asksDetails
+rule asks-secret.link 0.52 asksDetails
   all @asks-secret, @open-link
 rule asks-secret.call 0.26 asksDetails
   all @asks-secret, @callback
-rule asks-secret.reply 0.79 asksDetails
+rule asks-secret.reply 0.8 asksDetails
   all @asks-secret, @open-reply
 
 rule odd-payment.link 0.34 payment debt
   all @odd-payment, @open-link
-rule odd-payment.call 0.66 payment debt
+rule odd-payment.call 0.64 payment debt
   all @odd-payment, @callback
 rule odd-payment.reply 1 payment debt
   all @odd-payment, @open-reply
 
-rule secrecy.call 0.61 urgency
+rule secrecy.call 0.57 urgency
   all @secrecy, @callback
 rule secrecy.reply 0.7 urgency
   all @secrecy, @open-reply
+
+rule in-trouble.call 0.29 newNumber
+  all @in-trouble, @callback

@@ -20,11 +20,11 @@ rule relative.new-phone-favour 0.43 min=0.4 newNumber
   all @asks-favour | @urgent, @phone-lost | @new-number, @open-plea
 rule relative.new-phone-chat 0.4 min=0.4 newNumber
   all @chat-app | <chat-link>, @phone-lost | @new-number, @open-plea
-rule relative.money 0.51 max=0.6 payment newNumber
+rule relative.money 0.5 max=0.6 payment newNumber
   all @asks-money, @open-plea
 rule relative.trouble-money 0.57 payment newNumber
   all @in-trouble, @asks-money, @open-plea
-rule relative.secrecy 0.17 urgency
+rule relative.secrecy 0.16 urgency
   all @secrecy, @asks-money | @in-trouble, @open-plea
 rule stranger.new-phone-money 0.71 payment newNumber
   all @asks-money, @phone-lost | @new-number
@@ -38,7 +38,7 @@ rule secret.lure 0.65 asksDetails
   none @life-at-stake
 rule job.easy-pay 0.21 easyMoney
   all @easy-pay, @job-offer, @any-way | @open-reply | @chat-app
-rule offer.chat-app 0.3 easyMoney
+rule offer.chat-app 0.31 easyMoney
   all @job-offer | @easy-pay | @investment, @chat-app | <chat-link>
   none @life-at-stake
 rule job.from-stranger 0.74 easyMoney
@@ -57,5 +57,5 @@ rule prize.email 0.37 prize
   all @won | @inheritance, <email>
 rule prize.claim-by-reply 0.39 prize
   all @won, @claim | @money, @open-reply
-rule relative.trouble-plea 0.51 newNumber
+rule relative.trouble-plea 0.49 newNumber
   all @in-trouble | @asks-favour, @odd-payment | @secrecy | @text-me | @callback, @open-plea

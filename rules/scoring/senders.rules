@@ -1,15 +1,15 @@
 # A sender only ever adds evidence: it can be forged, and is often missing.
 
-rule email-sender.link 0.6 min=0.15 max=0.6 senderPattern oddSender
+rule email-sender.link 0.59 min=0.15 max=0.6 senderPattern oddSender
   all <email-sender>, @suspect-link
-rule email-sender.call 0.6 min=0.15 max=0.6 senderPattern oddSender
+rule email-sender.call 0.57 min=0.15 max=0.6 senderPattern oddSender
   all <email-sender>, @callback
-rule email-sender.lure 0.36 min=0.15 max=0.6 senderPattern oddSender
+rule email-sender.lure 0.37 min=0.15 max=0.6 senderPattern oddSender
   all <email-sender>, @strong-lure, @any-way | @open-reply
 
 rule foreign-sender.link 0.17 min=0.15 max=0.6 senderPattern oddSender
   all <foreign-sender>, @suspect-link
-rule foreign-sender.call 0.24 min=0.15 max=0.6 senderPattern oddSender
+rule foreign-sender.call 0.25 min=0.15 max=0.6 senderPattern oddSender
   all <foreign-sender>, @callback
 rule foreign-sender.lure 0.34 min=0.15 max=0.6 senderPattern oddSender
   all <foreign-sender>, @strong-lure, @any-way | @open-reply
@@ -20,7 +20,7 @@ rule personal-sender.lure 0.05 max=0.6 senderPattern oddSender
   all <personal-sender>, @strong-lure, @any-way | @open-reply
 rule personal-sender.brand-link 0.39 max=0.6 senderPattern oddSender
   all <personal-sender>, @organisation, @suspect-link, @lure
-rule personal-sender.brand-call 0.56 max=0.6 senderPattern oddSender
+rule personal-sender.brand-call 0.54 max=0.6 senderPattern oddSender
   all <personal-sender>, @organisation, @callback, @lure | @charged
-rule personal-sender.lure-call 0.04 max=0.6 senderPattern oddSender
+rule personal-sender.lure-call 0.03 max=0.6 senderPattern oddSender
   all <personal-sender>, @strong-lure, @callback

@@ -12,7 +12,7 @@ rule fee-word.call 0 wording
 
 rule legal-word.suspect-link 0.14 wording
   all @legal-word, @suspect-link
-rule legal-word.call 0.11 wording
+rule legal-word.call 0.08 wording
   all @legal-word, @callback
 
 rule identity-word.suspect-link 0 wording
@@ -30,14 +30,14 @@ rule windfall-word.suspect-link 0.22 wording
 rule windfall-word.call 0.18 wording
   all @windfall-word, @callback
 
-rule withdrawal-word.suspect-link 0.14 wording
+rule withdrawal-word.suspect-link 0.11 wording
   all @withdrawal-word, @suspect-link
 rule withdrawal-word.call 0 wording
   all @withdrawal-word, @callback
 
-rule far-place.suspect-link 0.17 wording
+rule far-place.suspect-link 0.18 wording
   all @far-place, @suspect-link
-rule far-place.call 0.11 wording
+rule far-place.call 0 wording
   all @far-place, @callback
 
 rule gossip.suspect-link 0.64 wording

@@ -70,7 +70,7 @@ when life-at-stake
 when about-care
   all @care
   none @strong-lure, @owed, @charged, @pay-demand, @penalty-threat, @odd-payment, @asks-secret
-  none @asks-money, @cut-off ..8 @within-the-hour, @cancel-charge, @secrecy, @claim
+  none (pay | pagar | depositar | deposit) @money, @asks-money, @cut-off ..8 @within-the-hour, @cancel-charge, @secrecy, @claim
 
 # A pharmacy cannot always deliver either.
 when about-care

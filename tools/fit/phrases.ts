@@ -8,8 +8,8 @@ export const PHRASES_FILE = "phrases.rules"
 const ID_PREFIX = "phrase."
 
 const FEWEST_CAMPAIGNS = 6
-/** So that no phrase is just a habit of the model that wrote our own texts. */
-const FEWEST_REAL_CAMPAIGNS = 2
+/** A phrase seen only in our own texts may be just a habit of the model that wrote them. */
+const FEWEST_WRITTEN_TEXTS = 10
 const SCAMS_PER_LEGITIMATE_TEXT = 3
 
 /** Their collectors stripped punctuation and word endings, so their form gives them away. */
@@ -55,11 +55,11 @@ export function proposePhrases(rows: LabelledText[], names: string[]): Phrase[] 
       const scams = found.filter(({ label }) => label === "scam")
       const campaigns = new Set(scams.map(clusterOf)).size
       const legitimate = new Set(found.map(clusterOf)).size - campaigns
-      const realCampaigns = new Set(scams.filter(({ split }) => split).map(clusterOf))
-        .size
+      const fewest = scams.some(({ split }) => split)
+        ? FEWEST_CAMPAIGNS
+        : FEWEST_WRITTEN_TEXTS
       const isTelling =
-        campaigns >= Math.max(FEWEST_CAMPAIGNS, legitimate * SCAMS_PER_LEGITIMATE_TEXT) &&
-        realCampaigns >= FEWEST_REAL_CAMPAIGNS &&
+        campaigns >= Math.max(fewest, legitimate * SCAMS_PER_LEGITIMATE_TEXT) &&
         scams.some(({ source }) => !ALTERED_SOURCE.test(source))
       if (!isTelling) return []
       const spanish = scams.filter(({ lang }) => lang === "es").length
