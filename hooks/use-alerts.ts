@@ -6,7 +6,7 @@ import { queryClient } from "./query-client"
 import { useHasFamily } from "./use-plan"
 import { useSettings } from "./use-settings"
 
-export interface Alert extends Pick<ScamAlert, "id" | "weekOf" | "category"> {
+export interface Alert extends Pick<ScamAlert, "id" | "weekOf"> {
   title: string
   body: string
   example: string
@@ -18,7 +18,6 @@ export function useAlerts() {
   const translate = (alert: ScamAlert): Alert => ({
     id: alert.id,
     weekOf: alert.weekOf,
-    category: alert.category,
     title: alert[`title_${language}`],
     body: alert[`body_${language}`],
     example: alert[`example_${language}`],
