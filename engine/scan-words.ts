@@ -58,7 +58,6 @@ export function scanWords(
     if (isWordChar[char] === 1) {
       list = words[node + TrieRow.Stem]
       mayBeBroken = list === 0 && (oddMarks !== 0 || char <= Char.Nine)
-      while (isWordChar[text[++end]] === 1);
     } else {
       list = words[node + TrieRow.Whole]
       if (list === 0 && oddMarks !== 0) mayBeBroken = true
@@ -78,7 +77,7 @@ export function scanWords(
       list = mended.signals
       end = mended.end
       isDisguised = mended.isDisguised
-    }
+    } else while (isWordChar[text[end]] === 1) end++
     if (end > limit) end = limit
     if (end === at) continue
 

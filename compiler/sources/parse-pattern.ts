@@ -6,7 +6,7 @@
 import { Trait } from "../../engine/traits"
 import { RuleSourceError, plainWords, type Place } from "./source-lines"
 
-export const LONGEST_GAP = 40
+const LONGEST_GAP = 40
 const SHORTEST_STEM = 3
 
 export type Pattern =
@@ -22,7 +22,7 @@ export type Pattern =
       place: Place
     }
 
-const TRAITS = new Map(
+export const TRAITS = new Map(
   Object.entries(Trait)
     .filter((entry): entry is [string, Trait] => typeof entry[1] === "number")
     .map(([name, trait]) => [name.replace(/\B[A-Z]/g, "-$&").toLowerCase(), trait])

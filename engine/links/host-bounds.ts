@@ -19,6 +19,8 @@ export const IS_LABEL_CHAR = charSet(LETTERS + DIGITS + "-_")
 
 /** Few words of either language are this long. */
 const LONG_NAME = 11
+/** "at noon.me" is shorter. */
+const CUED_NAME = 5
 
 export function endOfLabels(start: number): number {
   let end = endOfRun(start, IS_LABEL_CHAR)
@@ -103,7 +105,7 @@ export function isMeantAsLink(tables: Tables, host: Host, hasPath: boolean): boo
     Number(isLikelyEnding(ending)) +
     Number(isMadeUp && !isRuleWord) +
     Number(chars[end] <= Char.LineBreak || nameEnd - nameStart >= LONG_NAME) +
-    Number(followsCue(tables, start))
+    Number(nameEnd - start >= CUED_NAME && followsCue(tables, start))
   return signs >= (isRuleWord && start === nameStart ? 3 : 2)
 }
 

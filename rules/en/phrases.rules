@@ -100,6 +100,8 @@ rule phrase.due-to 0.2 en wording
   all due to, @suspect-way
 rule phrase.ends-today 0.2 en wording
   all ends today, @suspect-way
+rule phrase.enforcement 0.03 en wording
+  all enforcement, @suspect-way
 rule phrase.fail 0.05 en wording
   all fail, @suspect-way
 rule phrase.follow 0.15 en wording
@@ -188,7 +190,7 @@ rule phrase.phones 0.2 en wording
   all phones, @suspect-way
 rule phrase.platform 0.11 en wording
   all platform, @suspect-way
-rule phrase.please-click 0.04 en wording
+rule phrase.please-click 0.05 en wording
   all please click, @suspect-way
 rule phrase.please-confirm 0.09 en wording
   all please confirm, @suspect-way
@@ -276,7 +278,7 @@ rule phrase.to-protect 0.18 en wording
   all to protect, @suspect-way
 rule phrase.to-receive 0.2 en wording
   all to receive, @suspect-way
-rule phrase.to-release 0.05 en wording
+rule phrase.to-release 0.06 en wording
   all to release, @suspect-way
 rule phrase.to-remove 0.07 en wording
   all to remove, @suspect-way
@@ -312,7 +314,7 @@ rule phrase.verify-your 0.07 en wording
   all verify your, @suspect-way
 rule phrase.wallet 0.08 en wording
   all wallet, @suspect-way
-rule phrase.we-tried 0.11 en wording
+rule phrase.we-tried 0.1 en wording
   all we tried, @suspect-way
 rule phrase.weekly 0.18 en wording
   all weekly, @suspect-way
@@ -322,7 +324,7 @@ rule phrase.withdraw 0.2 en wording
   all withdraw, @suspect-way
 rule phrase.you-follow 0.07 en wording
   all you follow, @suspect-way
-rule phrase.you-visit 0.08 en wording
+rule phrase.you-visit 0.09 en wording
   all you visit, @suspect-way
 rule phrase.your-bank 0.19 en wording
   all your bank, @suspect-way

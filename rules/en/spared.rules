@@ -23,6 +23,7 @@ list threat-to-life
   never see (her | him | them | your) | see (her | him | them | your) ..3 (alive | again) | (burn | torch) ..2 (house | home) | know where you live
   (end | take) (my | your) (life | own life) | suicid* | (cut | break) ..2 (finger* | legs | throat) | in pieces | body bag
   evacuate | evacuation (order | warning) | (take | seek) (shelter | cover) | shelter in place | active shooter | life threatening | fall detected
+  (a | the) (bomb | grenade | gun | knife) | (be | get | gets) (killed | murdered) | wont live | last (night | day) alive | say your goodbyes | in the ground | (is | are) with us ..12 alive
 
 list medical-supply
   your ..1 (medication* | medicine* | prescription* | insulin | oxygen | refill)

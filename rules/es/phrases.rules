@@ -64,7 +64,7 @@ rule phrase.proceso 0.2 es wording
   all proceso, @suspect-way
 rule phrase.proximos 0.09 es wording
   all proximos, @suspect-way
-rule phrase.realizado 0.19 es wording
+rule phrase.realizado 0.18 es wording
   all realizado, @suspect-way
 rule phrase.seguridad 0.12 es wording
   all seguridad, @suspect-way
@@ -90,7 +90,7 @@ rule phrase.su-numero 0.2 es wording
   all su numero, @suspect-way
 rule phrase.su-paquete 0.19 es wording
   all su paquete, @suspect-way
-rule phrase.su-servicio 0.2 es wording
+rule phrase.su-servicio 0.19 es wording
   all su servicio, @suspect-way
 rule phrase.su-usuario 0.06 es wording
   all su usuario, @suspect-way
@@ -98,7 +98,7 @@ rule phrase.suspendido 0.05 es wording
   all suspendido, @suspect-way
 rule phrase.tarjeta-en 0.14 es wording
   all tarjeta en, @suspect-way
-rule phrase.tarjeta-para 0.05 es wording
+rule phrase.tarjeta-para 0.06 es wording
   all tarjeta para, @suspect-way
 rule phrase.tarjetas 0.2 es wording
   all tarjetas, @suspect-way

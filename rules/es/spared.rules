@@ -20,6 +20,7 @@ list threat-to-life
   (volver* | vuelve* | vuelva*) a ver* ..2 (vida | viva | vivo | hij* | niet*) | (no | nunca) (la | lo) (vuelve* | volver*) a ver | (verl* | ver) ..3 (con vida | viva | vivo) | quem* ..2 (casa | negocio) | (se | sabemos) donde (vives | vive)
   quitarme la vida | suicid* | cort* ..2 (dedo* | oreja | cuello) | en pedazos
   evacue* | orden de evacuacion | (busque | busca) refugio | tirador activo | peligro de muerte | caida detectada
+  (una | la) (bomba | granada | pistola | escopeta | navaja) | un tiro | metemos bala | (amanece* | aparece*) muert* | no amaneces | seguir (viva | vivo)
 
 list medical-supply
   (su | tu | sus | tus) (medicament* | medicina* | medicacion | receta* | insulina | oxigeno)

@@ -44,7 +44,7 @@ rule not-you.link 0.1 bank unknownCharge
   all @not-you, @open-link
 rule not-you.suspect-link 0 bank unknownCharge
   all @not-you, @suspect-link
-rule not-you.brand-link 0.16 bank unknownCharge
+rule not-you.brand-link 0.17 bank unknownCharge
   all @not-you, @open-link, @organisation
 rule not-you.call 0 bank unknownCharge
   all @not-you, @callback
@@ -78,7 +78,7 @@ rule verify-details.call 0 bank asksDetails
 rule verify-details.brand-call 0 bank asksDetails
   all @verify-details, @callback, @organisation
 
-rule restore-access.link 0.13 bank asksDetails
+rule restore-access.link 0.12 bank asksDetails
   all @restore-access, @open-link
 rule restore-access.suspect-link 0 bank asksDetails
   all @restore-access, @suspect-link

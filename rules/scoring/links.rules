@@ -69,7 +69,7 @@ rule link.risky-ending 0.43 min=0.35 urlDomain oddLink
   all <risky-ending>, @open-link
 rule link.risky-ending.with-lure 0.25 min=0.25 urlDomain oddLink
   all <risky-ending>, @suspect-link, @lure
-rule link.bait-in-domain 0.1 urlDomain oddLink
+rule link.bait-in-domain 0.12 urlDomain oddLink
   all <bait-in-domain>, @open-link
 rule link.bait-in-domain.with-lure 0.1 min=0.1 urlDomain oddLink
   all <bait-in-domain>, @suspect-link, @lure
@@ -77,7 +77,7 @@ rule link.baits-in-host 0.46 urlDomain oddLink
   all <baits-in-host>, @open-link
 rule link.baits-in-host.with-lure 0.18 urlDomain oddLink
   all <baits-in-host>, @suspect-link, @lure
-rule link.hyphens-in-host 0.5 urlDomain oddLink
+rule link.hyphens-in-host 0.51 urlDomain oddLink
   all <hyphens-in-host>, @open-link
 rule link.hyphens-in-host.with-lure 0.15 urlDomain oddLink
   all <hyphens-in-host>, @suspect-link, @lure
@@ -95,7 +95,7 @@ rule link.cheap-ending.with-lure 0.1 min=0.1 urlDomain unknownLink
   all <cheap-ending>, @suspect-link, @lure
 rule link.rare-ending.with-lure 0 urlDomain unknownLink
   all <rare-ending>, @suspect-link, @lure
-rule link.dot-com.with-lure 0.21 urlDomain unknownLink
+rule link.dot-com.with-lure 0.2 urlDomain unknownLink
   all <dot-com>, @suspect-link, @lure
 rule link.no-www.with-lure 0 urlDomain unknownLink
   all <no-www>, @suspect-link, @lure
@@ -105,7 +105,7 @@ rule link.bait-in-path.with-lure 0 urlDomain unknownLink
   all <bait-in-path>, @suspect-link, @lure
 rule link.digits-in-domain.with-lure 0.33 urlDomain unknownLink
   all <digits-in-domain>, @suspect-link, @lure
-rule link.hyphen-in-domain.with-lure 0.27 urlDomain unknownLink
+rule link.hyphen-in-domain.with-lure 0.28 urlDomain unknownLink
   all <hyphen-in-domain>, @suspect-link, @lure
 rule link.short-domain.with-lure 0 urlDomain unknownLink
   all <short-domain>, @suspect-link, @lure
@@ -132,7 +132,7 @@ rule link.cheap-and-unrelated 0.12 urlDomain oddLink
   all <cheap-ending>, <unrelated-domain>, @open-link, @lure
 rule link.risky-and-unrelated 0.34 urlDomain oddLink
   all <risky-ending>, <unrelated-domain>, @open-link
-rule link.bait-with-hyphen 0.09 urlDomain oddLink
+rule link.bait-with-hyphen 0.08 urlDomain oddLink
   all <bait-in-domain>, <hyphen-in-domain>, @open-link
 rule link.name-with-bait 0.28 urlDomain imitatedName
   all <name-in-host> | <weak-name-in-host> | <near-name>, <bait-in-domain> | <bait-in-subdomain>, @open-link

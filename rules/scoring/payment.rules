@@ -11,7 +11,7 @@ rule owed.brand-call 0 payment debt
 
 rule toll-owed.link 0.7 payment debt
   all @toll-owed, @open-link
-rule toll-owed.suspect-link 0.2 payment debt
+rule toll-owed.suspect-link 0.21 payment debt
   all @toll-owed, @suspect-link
 rule toll-owed.call 0.36 payment debt
   all @toll-owed, @callback

@@ -2,12 +2,12 @@
 
 rule urgent.link 0.37 urgency
   all @urgent, @open-link
-rule urgent.suspect-link 0.05 urgency
+rule urgent.suspect-link 0.04 urgency
   all @urgent, @suspect-link
 
 rule hurry.suspect-link 0.17 urgency
   all @hurry, @suspect-link
-rule hurry.call 0.2 urgency
+rule hurry.call 0.21 urgency
   all @hurry, @callback
 
 rule within-the-hour.suspect-link 0.31 urgency
@@ -37,12 +37,12 @@ rule helpdesk.call 0 wording
 
 rule asks-secret.link 0.52 asksDetails
   all @asks-secret, @open-link
-rule asks-secret.call 0.26 asksDetails
+rule asks-secret.call 0.25 asksDetails
   all @asks-secret, @callback
 rule asks-secret.reply 0.8 asksDetails
   all @asks-secret, @open-reply
 
-rule odd-payment.link 0.34 payment debt
+rule odd-payment.link 0.35 payment debt
   all @odd-payment, @open-link
 rule odd-payment.call 0.64 payment debt
   all @odd-payment, @callback

@@ -1,6 +1,6 @@
 # A sender only ever adds evidence: it can be forged, and is often missing.
 
-rule email-sender.link 0.59 min=0.15 max=0.6 senderPattern oddSender
+rule email-sender.link 0.6 min=0.15 max=0.6 senderPattern oddSender
   all <email-sender>, @suspect-link
 rule email-sender.call 0.57 min=0.15 max=0.6 senderPattern oddSender
   all <email-sender>, @callback

@@ -12,7 +12,7 @@ rule fee-word.call 0 wording
 
 rule legal-word.suspect-link 0.14 wording
   all @legal-word, @suspect-link
-rule legal-word.call 0.08 wording
+rule legal-word.call 0.07 wording
   all @legal-word, @callback
 
 rule identity-word.suspect-link 0 wording

@@ -60,11 +60,27 @@ list lure
   @gift | @claim | @eligible | @congratulations | @refund-line | @message-waiting | @asks-secret
   @odd-payment | @stock-greeting | @urgent | @gossip
 
-# Hiding a threat to someone's life would be a verdict on it.
+# Hiding a threat to someone's life would be a verdict on it. A real one may demand money, name
+# a bank or link anywhere; what it never does is pose as a firm, or as the relative herself.
 when life-at-stake
   all @threat-to-life
-  none @posing-lure, @parcel-notice, @claim, @easy-pay, @stock-greeting, @helpdesk
-  none @not-you ..12 @cancel-charge, @charged ..12 (@not-you | @cancel-charge), @phone-lost ..12 @new-number
+  none @posing
+
+list posing
+  @posing-lure | @easy-pay | @asks-secret | @refund-line | @message-waiting
+
+when posing
+  all @organisation | @bank-word, @not-you | @cancel-charge | @lock-threat | @claim | @gift | @won | @eligible | @sign-in | @parcel-notice | @arrest-threat | @stock-greeting
+when posing
+  all @organisation, <name-in-host> | <weak-name-in-host> | <near-name> | <fake-ending>
+when posing
+  all @not-you, @charged | @cancel-charge | @account
+when posing
+  all @gift | @won | @benefit-offer | @parcel-notice, @claim | @congratulations | @eligible | @advance-fee
+when posing
+  all @cut-off, @owed | @pay-demand
+when posing
+  all @relative, @phone-lost | @new-number
 
 # "Urgent: your surgery moved, call…" has a callback and an urgency word, and must get through.
 when about-care
@@ -101,7 +117,7 @@ list reference
 
 list callback-number
   !@reference <phone>
-  @call-word ..8 <phone>
+  @call-word ..8 (!(@reference-word (number | no | numero | num | nro)) <phone>)
   (at | on | al | en el | @not-you) <possible-phone> | !@reference <premium-phone>
   @call-word ..6 (!@reference <possible-phone>)
   @spelt-digit @spelt-digit @spelt-digit @spelt-digit @spelt-digit @spelt-digit @spelt-digit

@@ -1,0 +1,141 @@
+import { TRAIT_RULES, filterWith, matches } from "../test-utils/filters"
+
+const filter = filterWith(
+  `${TRAIT_RULES}\nrule words 0.01 wording\nall account | cuenta | home`,
+  {
+    listedDomains: ["bad.top", "xn--pypal-4ve.com", "evil.netlify.app"],
+  }
+)
+const linkIn = (text) => {
+  const found = matches(filter, text)
+  return found["unknown-link"] ?? found["known-link"] ?? found["shouted-domain"]
+}
+
+describe("finding a link", () => {
+  test.each([
+    "https://maple.com/a?b=c#d",
+    "HTTP://MAPLE.COM",
+    "maple.com",
+    "www.maple.shop",
+    "a.b.maple.co.uk:8443/x",
+    "https://bank.com@maple.com/x",
+    "bank.com@maple.com",
+    "https://xn--mple-5qa.com",
+    "http://192.0.2.7",
+    "192.0.2.7/login",
+    "maple[.]com/a",
+    "maple (dot) com",
+    "maple .com",
+    "maple．com",
+    "parcel-fee.top",
+    "hxxps://maple.newending/a",
+  ])("%s, without the punctuation around it", (link) => {
+    expect(linkIn(`See (${link}), thanks`)).toBe(link)
+    expect(linkIn(`Go to ${link}. Thanks`)).toBe(link)
+  })
+
+  test.each([
+    ["Pay at chase.com.Call us", "chase.com"],
+    ["Pay at https://chase.com.Thanks", "https://chase.com"],
+    ["chase.com-Reply STOP", "chase.com"],
+    ["clickhttps://maple.com/a!", "https://maple.com/a"],
+    ["Visit maple.shop for more", "maple.shop"],
+  ])("ends where the sentence goes on: %s", (text, link) => {
+    expect(linkIn(text)).toBe(link)
+  })
+
+  test.each([
+    "Come home for dinner.Me and Rosa made soup.Top shelf has the bowls",
+    "ok.so we leave at six.love you",
+    "Check your account.top up when you can",
+    "Revise su cuenta.Si no puede, avise.es urgente",
+    "Paid on 23-Oct-18.Info: shop",
+    "That is 3.50, or 1.2.3.4 in all",
+    "a.m. or p.m., e.g. at 5",
+    "Write to ana.ruiz@maple.com",
+    "Well.... come in",
+  ])("finds none in %j", (text) => {
+    expect(linkIn(text)).toBeUndefined()
+  })
+})
+
+describe("a listed domain", () => {
+  test.each([
+    "bad.top",
+    "go bad.top now",
+    "HTTPS://a.b.Bad.Top./x",
+    "https://chase.com@bad.top",
+    "https://chase.com/go?to=https://bad.top",
+    "https://chase.com,bad.top/a",
+    "b\u200bad.top/a",
+    "see\u200bbad.top/a",
+    "bаd.top/a",
+    "bad(dot)top",
+    "help@bad.top",
+    "https://xn--pypal-4ve.com",
+    "https://pаypal.com",
+    "x.evil.netlify.app",
+    `${"https://a.com ".repeat(500)}bad.top`,
+  ])("is found in case %#", (text) => {
+    expect(matches(filter, text)).toHaveProperty(["listed-link"])
+  })
+
+  test.each([
+    "https://notbad.top",
+    "https://bad.top.maple.com",
+    "paypal.com",
+    "good.netlify.app",
+  ])("is not %s", (text) =>
+    expect(matches(filter, text)).not.toHaveProperty(["listed-link"])
+  )
+})
+
+describe("a known domain", () => {
+  test.each([
+    "https://secure.chase.com/a",
+    "USPS.COM",
+    "https://a.b.gov.uk",
+    "maps.app.goo.gl/x",
+  ])("%s has no other trait", (link) =>
+    expect(Object.keys(matches(filter, link))).toEqual(["known-link"])
+  )
+
+  test.each([
+    "https://chase.com.maple.com",
+    "https://chase.com@maple.com",
+    "https://chаse.com",
+    "usps.com.delivery",
+    "https://sites.google.com/view/a",
+  ])("is not %s", (link) =>
+    expect(matches(filter, link)).toHaveProperty(["unknown-link"])
+  )
+})
+
+test.each([
+  ["name-in-host", "wellsfargo-help.com", "maple-help.com"],
+  ["name-in-host", "myusps.maple.com", "https://herbsupply.com"],
+  ["name-in-host", "we11s-farg0.maple.com", "https://citizenship.com"],
+  ["weak-name-in-host", "chase-verify.com", "purchaseverify.com"],
+  ["name-as-domain", "https://netflix.pl", "https://netflix-pl.com"],
+  ["near-name", "https://netfllix-tv.com", "https://netball-tv.com"],
+  ["fake-ending", "toll.com-pay.top", "welcome-pay.top"],
+  ["fake-ending", "dmv-gov.cc", "governor.cc"],
+  ["user-info", "https://a:b@maple.com", "https://maple.com/@ana"],
+  ["disguised-host", "https://xn--mple-5qa.com", "https://clínica.es"],
+  ["ip-address", "http://192.0.2.7/a", "http://192.maple.com"],
+  ["risky-ending", "maple.xyz", "maple.com"],
+  ["cheap-ending", "maple.info", "maple.es/a"],
+  ["shortener", "bit.ly/3abc", "habit.ly/3abc"],
+  ["shared-host", "maple.netlify.app", "https://maple.app"],
+  ["shared-host", "forms.gle/abc", "https://google.com/maps"],
+  ["chat-link", "wa.me/15555550100", "https://whatsapp.com/legal"],
+  ["random-domain", "xqgpft.com", "mapledental.com"],
+  ["baits-in-host", "secure-login.com", "tolleson-payson.com"],
+  ["lone-code-path", "maple.com/aj4BdNxG", "maple.com/appointments"],
+  ["unrelated-domain", "Maple Dental: oakfern.com", "Maple Dental: mapledental.com"],
+  ["unrelated-domain", "Maple Dental: zkr.io/a", "Maple Dental: mpldnt.io/a"],
+  ["shouted-domain", "at MAPLE.COM", "at MAPLE.COM/PAY"],
+])("<%s> holds of %s, and not of %s", (trait, withIt, without) => {
+  expect(matches(filter, withIt)).toHaveProperty([trait])
+  expect(matches(filter, without)).not.toHaveProperty([trait])
+})

@@ -1,0 +1,34 @@
+import { join } from "node:path"
+import { compileRules, readRuleSources } from "../../compiler"
+import { TRAITS } from "../../compiler/sources/parse-pattern"
+import { parseRules } from "../../compiler/sources/parse-rules"
+import { splitSourceLines } from "../../compiler/sources/source-lines"
+import { openFilter } from "../index"
+
+export const sources = readRuleSources(join(__dirname, "../../rules"))
+export const bundledRules = compileRules(sources)
+export const bundled = openFilter(bundledRules)
+
+/** A filter with the real tables of organisations and hosts, but only these rules. */
+export function filterWith(rules: string, options = {}) {
+  const parsed = parseRules(splitSourceLines("test.rules", rules))
+  return openFilter(compileRules({ ...sources, ...parsed }, options))
+}
+
+/** One rule for each trait, named after it. */
+export const TRAIT_RULES = [...TRAITS.keys()]
+  .filter((trait) => trait !== "start")
+  .map((trait) => `rule ${trait} 0.01 wording\nall <${trait}>\n`)
+  .join("")
+
+/** Each matching rule's id, with the words that it points to. */
+export function matches(filter, text: string, sender?: string) {
+  return Object.fromEntries(
+    filter
+      .judge(text, sender)
+      .reasons.map(({ ruleId, spans }) => [
+        ruleId,
+        spans.map(({ start, end }) => text.slice(start, end)).join(),
+      ])
+  )
+}
