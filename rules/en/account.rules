@@ -3,7 +3,7 @@
 list account
   account | accounts | acct | acc | accnt | acount | a c | card | cards | debit | credit | visa | atm | access
   banking | profile | wallet | id | login | membership | subscription | sim | password | funds | assets
-  mailbox | storage | netbanking | app | services
+  mailbox | storage | netbanking | app
 
 list locked
   lock | locked | locks | block | blocked | blocking | suspend* | suspension | suspention | suspencion | lockout | restrict* | disabl* | deactivat*
@@ -13,22 +13,23 @@ list locked
 list account-locked
   @account ..6 @locked
   (locked | blocked | suspend* | restrict* | disabl* | deactivat* | frozen | limited | terminat* | flagged | hold on) ..4 (account | accounts | acct | card | access | banking | profile | wallet | id)
-  (temporar* | permanent*) ..1 @locked | locked out
+  (temporar* | permanent*) ..1 (locked | blocked | suspend* | restrict* | disabl* | deactivat* | limited | frozen) | locked out ..3 (account | banking | app)
   (account | card | profile) ..4 (closed | at risk | under review) | (account | id | password | profile) ..4 (expire | expired | expires)
   (limited | restricted) (what | your) | (transfer | payment | funds | deposit) ..5 (on hold | held | frozen | blocked)
   (problem | issue) with your (account | card | profile | id)
 
 list lock-threat
   (avoid | prevent | risk | result in | lead to) ..4 (@locked | cancellation | interruption | loss | losing | closing)
-  (will | may | shall | would) ..2 (be | get | remain) ..2 (@locked | closed | cancelled | canceled | lost | removed | erased | forfeited)
+  (will | may | shall | would) ..2 (be | get | remain) ..2 (@locked | erased | forfeited)
+  (@account | service | services | booking | reservation) ..4 (will | may) be (closed | cancelled | canceled)
   failure to ..2 (do | verify | update | confirm | respond | comply | complete | act | pay)
   (keep | continue) ..3 (account | using) ..3 (open | active | account | service*)
 
 list strange-activity
-  (unusual | suspicious | unfamiliar | unauthori* | unrecogni* | irregular | abnormal | fraudulent | strange | illegal | unknown | unverified | unapproved) ..3 (activit* | transaction* | login* | log | logon | sign | signin | access | attempt* | charge* | payment* | purchase* | transfer* | device | withdrawal* | location | use | usage)
-  security (reason* | concern* | issue* | breach | risk | purposes | measure* | check) | for your (security | protection | safety)
-  (someone | somebody) ..4 (tried | trying | attempt* | access* | logged | signed | used | using | changed)
-  (detect* | notic* | identified) ..4 (problem | issue | error | fraud | activity)
+  (unusual | suspicious | unfamiliar | unauthori* | unrecogni* | irregular | abnormal | fraudulent | illegal | unknown | unverified | unapproved) ..3 (activit* | transaction* | login* | log | logon | sign | signin | access | attempt* | charge* | payment* | purchase* | transfer* | device | withdrawal* | location | use | usage)
+  security (reason* | concern* | issue* | breach | risk | purposes | measure* | check) | for your (security | protection)
+  (someone | somebody) ..4 (access* | log | logged | login | sign | signed | used | using | changed | withdraw*) ..4 (account | card | password | id | into | in | <amount>)
+  (detect* | notic* | identified) ..4 (fraud | activity) | (detect* | notic*) ..4 (problem | issue | error) ..3 (account | billing | payment)
 
 list new-device
   new ..1 (device | payee | recipient | beneficiary | login | signin | sign in | direct debit | standing order | browser) | from a new location
@@ -64,7 +65,8 @@ list verify-details
   (to | please | must | and) (validate | authenticate | reverify) | verify (now | here | at | via | immediately) | (to | please) verify (<unknown-link> | visit | click | please | call)
 
 list restore-access
-  restore | reactivat* | re activate | unlock | unblock* | regain | reinstate | unfreeze | unsuspend
+  reactivat* | re activate | unsuspend | unfreeze
+  (restore | unlock | unblock | regain | reinstate) ..2 (@account | it | here | now | at | visit | please | click | call | go)
   (remove | lift | release) ..2 (hold | restriction* | limit* | block | suspension | funds)
   (secure | protect | recover) your ..1 (account | card | funds | wallet | assets | money | data)
 
@@ -76,7 +78,8 @@ list new-security
   (system | security | server | database) (upgrade | maintenance | error | migration) | data breach
 
 list device-infected
-  virus* | malware | spyware | trojan | ransomware | infected | hacker* | malicious
+  malware | spyware | trojan | ransomware | hacker* | malicious
+  (computer | device | phone | iphone | pc | laptop | sim) ..6 (virus* | infected) | (virus* | infected) ..5 (computer | device | phone | iphone | pc | laptop)
   (computer | device | phone | iphone | pc | laptop | router | ip | network | windows) ..5 (hacked | compromis* | at risk | breached | exposed)
   (windows | antivirus | firewall | protection) ..3 (expired | suspend* | disabled | license | licence)
   (icloud | cloud | photos) ..6 (full | deleted | erased | lost) | (lost | missing) (iphone | ipad) ..5 (found | located)

@@ -52,10 +52,10 @@ list asks-answer
   (txt | text | send) ..3 to ..1 <digits> | (say | text | send) (yes | ok | claim) | write back
 
 list reopen-trick
-  (reply | respond | send | type | text) ..2 (y | 1 | yes | ok | a) ..12 (reopen* | re open | exit | activat* link)
+  (reply | respond | send | type | text) ..2 (y | 1 | yes | ok | a) ..12 ((reopen* | re open | exit) ..2 (message | sms | text | it | link) | activat* link)
   (reopen* | re open | open) ..4 (message | sms | text | link) ..6 (activat* | enable | again)
-  (copy | paste) ..5 (safari | browser) | (exit | close) ..5 (reopen* | re open)
-  (reply | respond | send) (y | 1) ..5 (link | payment page | quit | exit)
+  (copy | paste) ..5 (safari | browser) | (exit | close) ..5 (reopen | re open) ..3 (message | sms | text | link | it)
+  (reply | respond | send) (y | 1) ..5 ((activation | payment) (link | page) | quit | exit)
 
 list asks-secret
   !(never | not | dont | wont) ..6 (reply | respond | text | send | provide | give | read | tell | forward | confirm | verify) ..6 @wanted-secret
@@ -71,7 +71,7 @@ list secret
   (medicare | fsa) id | memorable information | (bank | checking) account number | 16 digits | security code
 
 list odd-payment
-  (pay* | buy | purchase | send | need | grab | accept* | by | with | via | in | using | some) ..4 (gift (card | cards) | giftcard* | bitcoin | btc | usdt | crypto | moneypak | moneygram | western union | prepaid | green dot)
+  (pay* | buy | purchase | send | need | grab | accept* | by | with | via | in | using | some) ..4 (gift (card | cards) | giftcard* | bitcoin | btc | usdt | crypto | moneypak | moneygram | western union | prepaid card* | green dot)
   (apple | itunes | steam | google play | amazon | target | vanilla) ..1 (cards | vouchers) | scratch ..4 (codes | back)
   pay* ..2 (by | with | via | through) (zelle | cash app | cashapp | wire) | (safe | secure | holding) (account | wallet)
   cashiers check | courier ..3 collect
@@ -79,7 +79,7 @@ list odd-payment
 
 list secrecy
   (dont | not) (tell | mention | discuss) ..3 (anyone | anybody | mom | mum | dad | family | staff | bank)
-  between us | keep ..3 (secret | quiet | confidential | private) | discreet* | tell no one | gag order
+  between us | keep ..3 (secret | quiet | confidential | private) | discreetly | tell no one | gag order
 
 # Not the PIN of "Reply YES or NO. We will never ask for your PIN".
 list wanted-secret

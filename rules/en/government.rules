@@ -11,7 +11,7 @@ list eligible
   eligible | entitled | qualify | qualified | qualifies | you are (due | owed) | youre (due | owed) | underpaid | overpaid | overcharged
 
 list arrest-threat
-  warrant | warrants | arrest* | jail | detained | deport* | prison | custody | contempt | subpoena* | indict*
+  warrant | warrants | !(cardiac | respiratory) arrest* | (avoid | face | to) (jail | prison) | be detained | deport* | into custody | contempt | subpoena* | indict*
   money laundering | (criminal | federal) (charge* | investigation | case | complaint | activity) | (tax | identity) (fraud | evasion)
   (missed | failed | failure) ..4 (jury | appear) | (lawsuit | case | complaint | charges) ..4 (against you | your name | filed)
   (drugs | narcotics | contraband | illegal) ..5 (name | parcel | package) | removal (proceedings | order)
@@ -21,7 +21,7 @@ list papers-at-risk
   (new | replacement | updated | plastic | chip) ..1 (medicare | social security | nhs | health) card
 
 list health-bait
-  (covid | vaccine | vaccination | nhs | digital) ..1 (pass | passport | certificate) | (order | apply | book) ..4 (test kit | pcr)
+  (covid | vaccine | vaccination | nhs) ..1 (pass | passport | certificate) | (order | apply | book) ..4 (test kit | pcr)
   (close contact | been near | in contact | exposed) ..6 (positive | omicron | variant | covid)
   (free | no cost) ..4 (brace* | scooter | monitor | testing | alert device) | (brace | braces) ..4 (free | no cost)
 

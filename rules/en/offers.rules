@@ -1,9 +1,9 @@
 # Prizes, points, refunds, loans, jobs and investments.
 
 list won
-  (you | u | youve | number | mobile | name) ..3 (won | awarded | selected | chosen | picked | drawn) | (have | has | ve) win
-  winner | winners | winnings | jackpot | lottery | lotto | sweepstake* | lucky | (1st | 2nd | 3rd | first | second | third) (place | prize)
-  (picked | selected | chosen) you | powerball | mega millions | you (are | re) ..3 (selections | finalist*)
+  (you | u | youve | number | mobile | name) ..3 (won | awarded | drawn) | (been | was | were | are | be) ..1 (selected | chosen | picked) ..4 (receive | win | prize | reward | gift | <amount> | winner) | (have | has | ve) win
+  winner | winners | winnings | jackpot | lottery | lotto | sweepstake* | lucky (winner* | draw | customer* | number | day) | (1st | 2nd | 3rd | first | second | third) (place | prize)
+  (picked | selected | chosen) you (to | for | as) | powerball | mega millions | you (are | re) ..3 (selections | finalist*)
   (selected | chosen | picked) ..2 (receive | win) | (number | you) ..2 gained | await* collection
   you ..1 (win | wins) ..2 (<amount> | prize | iphone*)
 
@@ -39,13 +39,13 @@ list money-waiting
 list loan-offer
   (loan | funding | cash advance | credit line) ..6 (approved | accepted | preapproved | ready | available) | (approved | preapproved | pre approved) ..5 (<amount> | loan)
   (no | bad | regardless of | without) credit | (loan | debt | tax) ..1 (forgiv* | relief | write off | written off | discharge | settlement) | (wipe | erase | eliminate | write off) ..4 debt*
-  forgiveness | tax resolution | (lower | drop | reduce) your ..1 (rate | interest | debt)
+  forgiveness (program* | application | plan) | tax resolution | (lower | drop | reduce) your ..1 (rate | interest | debt)
   qualify for ..2 interest
 
 list advance-fee
   (processing | release | activation | transfer | insurance | clearance | handling | upfront | refundable | port | registration | one time) ..1 (fee | fees | deposit)
   (just | only) (pay | cover) | (fee | deposit | tax | taxes) ..4 (release* | unlock*)
-  up front | in advance | timeshare | prepay
+  (fee | tax | taxes | <amount>) ..3 (up front | in advance) | timeshare ..8 (buyer | sell*) | buyer ..8 timeshare
 
 list job-offer
   (part time | parttime | remote | online | flexible | home based | full time) ..3 (job | jobs | work | position* | role* | opportunit* | assistant* | staff | employee*)
@@ -54,21 +54,21 @@ list job-offer
   part timer* | (package | parcel) inspector | reship* | (review | rating | online | simple) (task | tasks) | (background | resume) ..3 recommended | recruitment | no interview
 
 list easy-pay
-  (<amount> | usd | gbp | <digits>) ..2 (daily | weekly | (a | per | every | each) (day | week | task))
+  (<amount> | usd | gbp) ..2 (daily | weekly | (a | per | every | each) (day | week | task))
   (daily | day) ..1 (salary | pay | income | wage* | earning* | payout) | (salary | paid | pay | settled) ..1 daily
-  (earn | earning | pay you) ..3 <amount> | (make | making) (up to | over) <amount> | no experience | (60 | 30 | 90 | 20) ..2 (minutes | mins) ..1 day
-  (salary | pay | paying | pays | commission) ..4 (daily | (a | per) day) | instant pay | from your phone
+  (earn | earning | pay you) ..3 <amount> | (make | making) (up to | over) <amount> | no experience 
+  (salary | pay | paying | pays | commission) ..4 (daily | (a | per) day) | instant pay
 
 list investment
-  (guaranteed | daily | weekly | monthly | high | huge) ..2 (return* | profit* | gains | yield) | (double | triple | multiply) your
+  (guaranteed | daily | weekly | monthly | huge) ..1 (returns | profit* | gains) | (double | triple | multiply) your
   (crypto* | bitcoin | btc | forex | stock | stocks | trading | investment | gold | mining) ..3 (group | signal* | tips | picks | platform | opportunit* | club | mentor | expert | bot | profit* | program*)
-  airdrop | passive income | insider | risk free | (recover* | retriev*) ..4 (lost | stolen) | (lost | stolen) ..4 (crypto* | funds | scam)
-  (zero | no) risk | turn <amount> into | (vip | trading | stock) group | i trade | (weekly | monthly) returns | (bond | return* | profit*) ..4 guaranteed | connect ..1 wallet | blockchain | gold (futures | options)
+  airdrop | passive income | risk free | (recover* | retriev*) ..4 (lost | stolen) ..2 (funds | money | crypto*) | (lost | stolen) ..4 (crypto* | funds | scam)
+  zero risk | turn <amount> into | (vip | trading | stock) group | i trade | (weekly | monthly) returns | (bond | return* | profit*) ..4 guaranteed | connect ..1 wallet | blockchain | gold (futures | options)
 
 list inheritance
-  inherit* | next of kin | deceased | late client | (same | your) (surname | last name) | (donat* | share | split) ..6 million | business proposal
+  inherit* ..12 (million | <amount>) | no next of kin | (late | deceased) client | (same | shares your) (surname | last name) | (donat* | share | split) ..6 million | business proposal
   <amount> million | million (dollars | pounds | euros | usd)
-  barrister | widow ..12 (leave | donat* | fund*) | donating ..3 <amount>
+  widow ..12 (leave | donat* | fund*) | donating ..3 <amount>
   (million | milion) ..8 (charity | transfer to you)
 
 list message-waiting

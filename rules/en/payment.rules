@@ -17,9 +17,9 @@ list penalty-threat
   (legal | enforcement | court | further) (action | proceedings | consequences) | prosecut* | bailiff* | garnish* | lien | levy | lawsuit | sued
   (license | licence | registration | privileges) ..6 (suspend* | suspension | revok* | revocation | hold | cancel*)
   (suspend* | suspension | revok*) ..4 (license | licence | registration | driving)
-  credit (score | rating | report | bureau*) | (report* | refer*) ..3 (dmv | collection*) | impound* | seiz*
+  credit (score | rating | report | bureau*) | (report* | refer*) ..3 (dmv | collection*) | impound* | seize | seized
   (additional | excessive | increased | further | extra) ..1 (fees | penalt* | fines | charges) | penalties
-  process server | (be | being) served | clamp* | remove goods | high court | late (fee | fees) ..8 (settle | promptly) | avoid ..2 (fine | fines | penalty)
+  process server | (be | being) served | clamped | remove goods | high court | late (fee | fees) ..8 (settle | promptly) | avoid ..2 (fine | fines | penalty)
 
 list cut-off
   (power | electric* | gas | water | energy | supply | service | meter | line) ..7 (disconnect* | shut off | shutoff | cut | terminated | turned off)
@@ -43,7 +43,7 @@ list pay-demand
 list auto-renewed
   (subscription | plan | membership | protection | license | licence | antivirus | contract) ..7 (renew* | charged | debited | billed | activated)
   auto (renew* | debit*) | autorenew* | renewal ..4 (<amount> | processed | successful | completed)
-  (thanks | thank you) for ..2 (order | purchase | renew* | subscri*) | order ..4 (placed | confirmed)
+  (thanks | thank you) for ..2 (order | purchase | renew* | subscri*) | order ..4 (placed | confirmed) ..12 <amount> | <amount> ..8 order ..3 (placed | confirmed)
   (invoice | receipt) ..8 <amount>
   (plan | cover | membership) ..4 (extended | lapsed) ..6 <amount> | (taken | debited | charged | deducted) ..2 automatically
   order id
@@ -54,7 +54,7 @@ list dear-item
   bitcoin | btc | eth | ethereum | usdt | crypto* | gift (card | cards) | giftcard* | firearm* | rolex
 
 list refund-line
-  refund* | reimburs* | money back | cancellation
+  refund* | reimburs* | money back | cancellation (dept | department | desk | team | line)
 
 list warranty
-  (vehicle* | car* | auto | extended | home | factory) ..2 (warranty | coverage) ..6 (expir* | lapse* | end*)
+  (vehicle* | car | cars | auto | extended | home | factory) ..2 (warranty | coverage) ..6 (expir* | lapse* | end*)

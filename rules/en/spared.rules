@@ -27,3 +27,7 @@ list threat-to-life
 
 list medical-supply
   your ..1 (medication* | medicine* | prescription* | insulin | oxygen | refill)
+
+list business-word
+  account | acct | card | bank* | payment* | billing | fee | fees | refund* | rebate | loan | wallet | subscription | password | toll* | tax | fine
+  parcel | package | shipment | points | crypto* | bitcoin | computer | benefits | warranty | identity | login | job | prize | reward*

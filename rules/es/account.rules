@@ -2,7 +2,7 @@
 
 list account
   cuenta | cuentas | cta | tarjeta | tarjetas | acceso | usuario | banca | perfil | clave | claves | token | firma | billetera | monedero
-  suscripcion | membresia | fondos | servicios | dispositivo | linea | contrasena | app | tdc | plastico
+  suscripcion | membresia | fondos | dispositivo | linea | contrasena | app | tdc | plastico
 
 list locked
   suspend* | suspension* | suspencion | desactiv* | inhabilit* | deshabilit* | restring* | restriccion* | limitad* | congel* | comprometid*
@@ -20,12 +20,12 @@ list account-locked
 list lock-threat
   (evit* | prevenir | impedir) ..4 (@locked | cancelacion | perdida | perder | interrupcion | baja)
   (sera | seran | quedara | podria ser | puede ser | procederemos) ..2 (@locked | cancelad* | cerrad* | borrad* | cancelar)
-  de lo contrario | (seguir | continuar) (usando | utilizando | operando | disfrutando) | perdera*
+  de lo contrario ..5 (@locked | cancelad* | perder*) | (seguir | continuar) (usando | utilizando | operando | disfrutando) | perdera*
 
 list strange-activity
   (actividad* | movimiento* | acceso* | inicio | sesion | operacion* | cargo* | compra* | transaccion* | intento* | conexion | uso | dispositivo | ingreso | transferencia* | pago) ..4 (inusual* | sospechos* | irregular* | fraudulent* | extran* | anomal* | indebid* | desconocid* | no (autorizad* | reconocid* | habitual*))
-  (por | motivos de | razones de | medidas de | falta de) ..1 seguridad | (problema | fallo | brecha | incidencia) de seguridad
-  alguien ..4 (intent* | acced* | entr* | ingres* | uso | usando | inicio | pidio) | (detect* | notado) ..4 (problema | error | fraude | anomalia* | incidencia | irregularidad*)
+  (por | motivos de | razones de | medidas de | falta de) seguridad | (problema | fallo | brecha | incidencia) de seguridad
+  alguien ..4 (acced* | entr* | ingres* | uso | usando | inici* | recuperar) ..4 (cuenta | tarjeta | sesion | clave | gmail) | (detect* | notado) ..4 (fraude | irregularidad* | (problema | error | anomalia* | incidencia) ..3 (cuenta | tarjeta | pago))
   vaciando ..2 cuenta | robaron su identidad | suplantacion
 
 list new-device
@@ -45,7 +45,7 @@ list not-you
 
 list cancel-charge
   para ..1 (cancel* | anul* | deten* | revert* | rechaz* | disput* | frenar* | paraliz* | extornar | reversar)
-  cancelal* | cancelel* | anulal* | anulel* | cancelarl* | anularl* | (cancele | anule | cancela | anula) (aqui | en | ya | ahora | la | el)
+  cancelal* | cancelel* | anulal* | anulel* | (cancele | anule | cancela | anula) (aqui | en | ya | ahora | la | el)
   (cancel* | reembolso* | anul*) ..3 (llam* | ingres* | marque | comuniqu*)
   anulaciones | cancelaciones | para (desistir | desconocer* | darse de baja del) | anule | (recuperar | recupere) el importe
   tramitar la baja | (pida | solicite) ..1 (reintegro | reversion | devolucion | reembolso)
@@ -68,7 +68,7 @@ list verify-details
   (indique | indica | introduzca | registre | registra) (su | tu) tarjeta
 
 list restore-access
-  reactiv* | desbloque* | restablec* | reestablec* | restaure | restaurar* | restaurel* | rehabilitar* | (activarl* | activel* | actival* | habilitarl* | recuperarl*)
+  reactiv* | desbloque* | (restablec* | restablez* | reestablec* | restaure | restaurar | rehabilitar) ..2 (@account | aqui | en) | restablecerl* | restablezcal* | (activarl* | activel* | actival* | habilitarl* | recuperarl*)
   (recuper* | proteg* | protej* | asegur* | activ* | habilit*) ..2 (cuenta | acceso | fondos | tarjeta | usuario)
   sincroniz*
 
@@ -80,7 +80,8 @@ list new-security
   (actualizacion | mantenimiento | caida | error | fallo) ..2 sistema
 
 list device-infected
-  virus | malware | troyano* | infectad* | hacker* | espia
+  malware | troyano* | hacker*
+  (computador* | ordenador | equipo | dispositivo | telefono | celular | movil) ..6 (virus | infectad*) | virus ..4 (computador* | ordenador | equipo | dispositivo | telefono | celular | movil)
   (computador* | ordenador | equipo | dispositivo | telefono | celular | movil | iphone | router) ..5 (hackead* | comprometid* | en riesgo | vulnerad*)
   (icloud | almacenamiento | fotos) ..6 (lleno | eliminad* | borrad* | eliminaran | borraran) | iphone ..5 (localizad* | encontrad* | ubicad*)
   (licencia | antivirus) ..3 (caducad* | expirad* | vencid*) ..6 (equipo | computador* | ordenador)

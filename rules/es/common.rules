@@ -54,7 +54,7 @@ list asks-secret
   !(nunca | no | jamas | ni) ..5 (respond* | contest* | envie* | envia | enviame | mande* | manda* | proporcion* | facilit* | indique | indica | dicte | lea | diga | dime | dame | confirm* | necesit* | pasa* | reenvi* | tenga | digite | comparta | mande | dicta* | comparti | escrib*) ..6 @wanted-secret
   (codigo | clave) ..10 (me lo (dice | dices | pasa | pasas | manda | mandas | reenvias) | pasamelo | reenviamelo | dimelo)
   (codigo | clave) ..10 me lo ..1 (pas* | mand* | envi* | dec* | dic*)
-  (llam* | marque) ..3 con su tarjeta | tenga ..3 tarjeta* | dicte su tarjeta | (usuario | tarjeta) y (contrasena | clave | pin | nip)
+  (llam* | marque) ..3 con su tarjeta | tenga ..3 tarjeta* ..1 (debito | credito | bancaria) | dicte su tarjeta | (usuario | tarjeta) y (contrasena | clave | pin | nip)
   (llam* | marque | comuniqu*) ..8 con ..2 @wanted-secret | (dicte | dicta | dictanos | lea) el codigo
 
 list secret
@@ -71,8 +71,8 @@ list odd-payment
   (vaya | anda | ve) (a un | al) cajero | desde el cajero | (dinero | efectivo) (o | y) ..1 joyas | sus joyas | deposit* ..2 por (zelle | nequi | yape)
 
 list secrecy
-  no ..2 (diga | digas | cuente | cuentes | comente | comentes | avise) ..3 (nadie | familia* | mama | papa | padres) | entre nosotros | confidencial | discrecion
-  discreto | no (vaya | llame) (al | a su) (banco | oficina | sucursal)
+  no ..2 (diga | digas | cuente | cuentes | comente | comentes | avise) ..3 (nadie | familia* | mama | papa | padres) | entre nosotros | asunto confidencial | con discrecion
+  favor discreto | no (vaya | llame) (al | a su) (banco | oficina | sucursal)
 
 list never
   nunca | jamas | no (le | te | comparta | compartas | pedimos | solicitamos | de | des) | nadie

@@ -10,7 +10,7 @@ list eligible
   elegible | (califica | calificas | califico) (para | a) | calificad* | (tiene | tienes) derecho | (le | te) corresponde* | beneficiari* | a su favor | a tu favor | cobr* de mas
 
 list arrest-threat
-  arrest* | detencion | deport* | carcel | prision | aprehension | captura | desacato | expulsion
+  arresto | arrestad* | detencion | deportacion | deportad* | carcel | prision | aprehension | orden de (captura | expulsion) | desacato
   lavado de dinero | blanqueo | (cargos | investigacion | caso | denuncia | demanda | proceso) ..3 (penal* | criminal* | federal* | en su contra | su nombre) | (fraude | evasion) fiscal
   (falto | no se presento) ..4 (jurado | corte | audiencia) | (droga* | narcotic* | ilegal*) ..5 (nombre | paquete) | (figura | aparec* | vinculad*) ..4 (investigacion | caso | delito)
   denuncia ..2 contra usted | reporte a (migracion | inmigracion) | bajo investigacion
@@ -24,4 +24,4 @@ list health-bait
   (pasaporte | certificado | pase) ..1 (covid | vacunacion) | (rodillera* | faja* | aparato* | andador | medidor) ..5 (gratis | sin costo)
 
 list official-title
-  oficial | sargento | agente (especial | federal) | inspector | comandante | alguacil | fiscalia | licenciado | lic | ice
+  oficial | sargento | agente (especial | federal) | inspector | comandante | alguacil | fiscalia | licenciado | lic | agente de ice

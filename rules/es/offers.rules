@@ -1,7 +1,7 @@
 # Prizes, points, refunds, loans, jobs and investments.
 
 list won
-  ganador* | ganaste | (ha | has) ganado | (usted | numero | celular | linea) gano | gano (un | una | @money) | agraciad* | premiad* | afortunad* | (sido | fue | fuiste | resulto | resultaste | saliste) (seleccionad* | elegid* | escogid* | sortead*)
+  ganador* | ganaste | (ha | has) ganado | (usted | numero | celular | linea) gano | gano (un | una | @money) | agraciad* | premiad* | (el | la | fue) afortunad* | (sido | fue | fuiste | resulto | resultaste | saliste) (seleccionad* | elegid* | escogid* | sortead*)
   loteria | (primer | segundo | tercer) (lugar | premio | puesto)
   (te | le) ha tocado | (le | te) (premia | premian | premiamos) | favorecid* | resultados del sorteo | (nombre | numero) ..5 sorteo
   obtuviste ..3 lugar | (lugar | puesto) en ..1 sorteo | ganaron
@@ -41,8 +41,8 @@ list loan-offer
 list advance-fee
   (cuota | tarifa | gastos | deposito | fianza | comision | pago | seguro) ..1 (apertura | gestion | tramite | liberacion | activacion | garantia | procesamiento | unica | inscripcion | notari*)
   solo (pague | paga | cubra | falta) | para liberar*
-  por adelantado | anticipo | adelantar | tiempo compartido | (cubra | cubre) ..2 (tramite | impuesto* | envio | manejo | gastos) | depositando | solo (faltan | hay que pagar)
-  deposite ..3 (fianza | apertura | gestion | tramite) | cubra (el | la | los) | pague solo
+  (impuesto* | @money) ..2 por adelantado | (anticipo de | adelantar) @money | comprador ..5 tiempo compartido | (cubra | cubre) ..2 (tramite | impuesto* | envio | manejo | gastos) | depositando | solo (faltan | hay que pagar)
+  deposite ..3 (fianza | apertura | gestion | tramite) | cubra (el | la | los) (traslado | costo | flete) | pague solo
   solo (impuestos | pagas | abonas | cancele) | para ..1 (papeleo | tramite) deposit*
 
 list job-offer
@@ -52,20 +52,20 @@ list job-offer
   contratad* ..5 desde casa | (empacar | reenviar paquetes) | por cada (video | like | me gusta | resena | tarea) | sin entrevista | primera tarea
 
 list easy-pay
-  (@money | <digits>) ..2 (diario* | semanal* | (al | por | la | cada) (dia | semana | tarea))
+  @money ..2 (diario* | semanal* | (al | por | la | cada) (dia | semana | tarea))
   (salario | sueldo | pago | ingreso* | ganancia*) ..2 (diari* | por dia) | (gana | gane | ganar | ganando) ..3 @money | sin experiencia | sin horario
   (pagamos | pago) ..3 por cada | cobro al instante
 
 list investment
   (ganancia* | rentabilidad | rendimiento* | retorno* | beneficios | ingresos) ..3 (garantizad* | asegurad* | diari* | semanal* | mensual* | pasivos) | (dupli* | tripli* | multipli*) ..1 (dinero | inversion | ahorros | capital)
   (grupo | senales | plataforma | club | mentor | experto | bot) ..3 (cripto* | bitcoin* | forex | trading | inversion* | bolsa | acciones) | (invierta | invierte | invirtiendo | invertir) ..4 (@money | cripto* | bitcoin*)
-  sin riesgo | recuper* ..4 (perdid* | estafad* | robad* | inversion) | (sus | tus) (bitcoin* | criptomonedas)
+  recuper* ..3 (dinero | fondos | inversion) ..3 (perdid* | estafad* | robad* | broker) | (sus | tus) (bitcoin* | criptomonedas)
   grupo vip | (accion | acciones) que subir* | cuenta de (trading | inversion) | (gano | ganamos) <digits> (semanal | mensual | diario) | (invers* | invier*) ..10 (asegurad* | garantizad*)
-  con @money (recib* | gan*) @money | (cero | sin) riesgo | duplicamos (tu | su) (dinero | inversion)
+  con @money (recib* | gan*) @money | cero riesgo | duplicamos (tu | su) (dinero | inversion)
   con @money cobr* @money
 
 list inheritance
-  (una | su | tu) herencia | hereder* | difunt* | mismo apellido | (donar* | donacion | repartir) ..6 millones | millones de (dolares | euros)
+  herencia ..8 (millones | @money) | sin herederos | mismo apellido | (donar* | donacion | repartir) ..6 millones | millones de (dolares | euros)
   (dejarle | donarle) ..1 @money | enferma terminal
 
 list message-waiting

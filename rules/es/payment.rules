@@ -1,7 +1,7 @@
 # Payment demands: tolls, fines, utilities, failed payments and fake invoices.
 
 list owed
-  impag* | vencid* | adeud* | deuda | deudas | atrasad* | mora | sin pagar | no pagad* | pendiente* de pago | (pago | saldo | factura | importe) pendiente | falta de pago
+  impag* | vencid* | adeud* | deuda | deudas | atrasad* | en mora | sin pagar | no pagad* | pendiente* de pago | (pago | saldo | factura | importe) pendiente | falta de pago
   debe @money | no pagada
 
 list toll-owed
@@ -18,7 +18,7 @@ list fine-owed
   (boleto | boleta | ticket) de (estacionamiento | transito)
 
 list penalty-threat
-  (accion | acciones | proceso | medidas | via | cobro) (legal* | judicial* | ejecutiv* | coactiv* | juridic*) | embarg* | demanda | apremio | confisca* | decomis*
+  (accion | acciones | proceso | medidas | via | cobro) (legal* | judicial* | ejecutiv* | coactiv* | juridic*) | !sin embarg* | demanda | apremio | confisca* | decomis*
   (licencia | registro | matricula | placas | carnet | permiso) ..6 (suspend* | suspension | revoc* | cancelad* | retirad*)
   (suspend* | suspension | revoc* | retirada) ..4 (licencia | registro | matricula | carnet)
   buro de credito | (historial | puntaje) (crediticio | de credito) | asnef | recargo* | (cargos | multas | sanciones) adicionales | se (duplica* | incrementa*)
@@ -51,10 +51,10 @@ list auto-renewed
   renov* automaticamente | (suscripcion | membresia) ..7 @money
 
 list dear-item
-  televisor | portatil | tarjeta* de regalo | cripto* | bitcoins | consola
+  televisor | tarjeta* de regalo | cripto* | bitcoins
 
 list refund-line
-  reembols* | devolucion | el reintegro | cancelacion
+  reembols* | devolucion | el reintegro
 
 list warranty
   garantia ..4 (vehiculo | auto | carro | coche) ..6 (expir* | venc* | caduc*)

@@ -24,3 +24,7 @@ list threat-to-life
 
 list medical-supply
   (su | tu | sus | tus) (medicament* | medicina* | medicacion | receta* | insulina | oxigeno)
+
+list business-word
+  cuenta | tarjeta | banc* | pago | tasa | tarifa | reembolso | prestamo* | suscripcion | contrasena | clave | peaje* | multa | impuesto*
+  paquete | envio | puntos | cripto* | computador* | ordenador | identidad | usuario | sesion | empleo | premio | compra | cargo | transferencia

@@ -8,7 +8,7 @@ list fee-word
 
 list legal-word
   judicial* | juez | juzgado | fiscalia | policia | denuncia* | delito* | investigacion | multa* | sancion* | infraccion* | expediente
-  ilegal* | inmigracion | migracion | aduana* | demanda* | embarg* | antifraude | suplantacion
+  ilegal* | inmigracion | migracion | aduana* | demanda* | !sin embarg* | antifraude | suplantacion
 
 list identity-word
   dni | ine | cedula | curp | rut | ssn | identidad | pasaporte | nip | clave | claves | contrasena | usuario | iban | clabe | coordenadas

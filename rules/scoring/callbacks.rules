@@ -13,15 +13,15 @@ rule strong-lure.brand-call 0 wording
   all @strong-lure, @callback, @organisation
 rule account-lure.call 0 bank accountProblem
   all @account-lure, @callback
-rule account-lure.brand-call 0.13 bank accountProblem
+rule account-lure.brand-call 0.14 bank accountProblem
   all @account-lure, @callback, @organisation
 rule delivery-lure.call 0 delivery deliveryProblem
   all @delivery-lure, @callback
 rule delivery-lure.brand-call 0 delivery deliveryProblem
   all @delivery-lure, @callback, @organisation
-rule official-lure.call 0 payment authority
+rule official-lure.call 0.06 payment authority
   all @official-lure, @callback
-rule official-lure.brand-call 0.14 payment authority
+rule official-lure.brand-call 0.13 payment authority
   all @official-lure, @callback, @organisation
 rule offer-lure.call 0.13 prize
   all @offer-lure, @callback
@@ -32,9 +32,9 @@ rule offer-lure.brand-call 0 prize
 # Names an organisation, and gives a number that is not one of its own
 rule bank-brand.call 0 max=0.35 callbackNumberPattern bank callback
   all @bank-brand, @callback
-rule shop-brand.call 0.21 max=0.35 callbackNumberPattern callback
+rule shop-brand.call 0.24 max=0.35 callbackNumberPattern callback
   all @shop-brand, @callback
-rule courier-brand.call 0.25 max=0.35 callbackNumberPattern delivery callback
+rule courier-brand.call 0.27 max=0.35 callbackNumberPattern delivery callback
   all @courier-brand, @callback
 rule official-brand.call 0 max=0.35 callbackNumberPattern payment callback
   all @official-brand, @callback
@@ -57,9 +57,9 @@ rule callback.premium 0.52 min=0.25 callbackNumberPattern callback
   all <premium-phone>, @callback
 rule callback.premium-with-lure 0.15 min=0.15 callbackNumberPattern callback
   all <premium-phone>, @callback, @lure
-rule callback.mobile-with-lure 0.24 callbackNumberPattern callback
+rule callback.mobile-with-lure 0.26 callbackNumberPattern callback
   all <mobile-phone>, @callback, @strong-lure | @charged | @cancel-charge | @cut-off
-rule callback.foreign-with-offer 0.25 callbackNumberPattern callback
+rule callback.foreign-with-offer 0.35 callbackNumberPattern callback
   all <foreign-phone>, @callback, @offer-lure | @won | @easy-pay | @account-lure
 rule callback.local-for-brand 0 callbackNumberPattern callback
   all <local-phone> | <mobile-phone>, @callback, @bank-brand | @shop-brand | @official-brand, @strong-lure | @cancel-charge | @charged
@@ -67,25 +67,31 @@ rule callback.local-to-undo 0 callbackNumberPattern callback
   all <local-phone>, @callback, @not-you | @cancel-charge
 rule callback.mobile-to-undo 0.3 min=0.3 callbackNumberPattern callback
   all <mobile-phone>, @callback, @not-you | @account-lure | @cancel-charge, @charged | @account | @bank-brand | @withdrawal-word | @money
-rule callback.mobile-for-bank 0.44 callbackNumberPattern callback
+rule callback.mobile-for-bank 0.4 callbackNumberPattern callback
   all <mobile-phone>, @callback, @bank-brand | @withdrawal-word | @identity-word
-rule callback.toll-free-with-lure 0.14 callbackNumberPattern callback
+rule callback.toll-free-with-lure 0.12 callbackNumberPattern callback
   all <toll-free-phone>, @callback, @offer-lure | @official-lure | @auto-renewed | @arrest-threat
 
 # The fake invoice: a charge, and a line to call to undo it
 rule fake-invoice.call 0 payment unknownCharge
   all @auto-renewed | @charged | @dear-item, @cancel-charge | @refund-line | @not-you, @callback
-rule shop-not-you.call 0.06 payment unknownCharge
+rule shop-not-you.call 0.19 payment unknownCharge
   all @not-you | @cancel-charge, @shop-brand, @callback
-rule fake-shop-invoice.call 0.12 payment unknownCharge
+rule fake-shop-invoice.call 0 payment unknownCharge
   all @money, @shop-brand, @callback
-rule brand-demands-money.call 0.17 payment debt
+rule brand-demands-money.call 0.2 payment debt
   all @money, @service-brand | @official-brand | @courier-brand, @callback, <local-phone> | <mobile-phone>
+rule dear-item-charged.call 0.4 payment unknownCharge
+  all @dear-item, @charged | @auto-renewed | @not-you, @callback
+rule prize-worth-money.call 0.4 prize
+  all @won, @money | @dear-item | @congratulations, @callback
+rule offer-with-fee.call 0.29 payment debt
+  all @advance-fee, @offer-lure | @official-lure | @won | @delivery-lure, @callback
 rule cut-off-today.call 0.07 payment debt
   all @cut-off, @within-the-hour | @hurry | @pay-demand, @callback
-rule pay-or-else.call 0.34 payment debt
+rule pay-or-else.call 0.35 payment debt
   all @arrest-threat | @penalty-threat, @owed | @pay-demand | @fine-owed | @toll-owed, @callback
-rule locked-and-restore.call 0.43 bank accountProblem
+rule locked-and-restore.call 0.41 bank accountProblem
   all @account-locked, @restore-access | @verify-details | @hurry, @callback
-rule prize-to-claim.call 0.38 prize
+rule prize-to-claim.call 0.41 prize
   all @won | @gift | @money-waiting | @benefit-offer, @claim, @callback

@@ -11,9 +11,9 @@ rule link.odd 0 urlDomain oddLink
   all @odd-link
 
 # Posing as an organisation
-rule link.name-in-host 0.72 min=0.4 urlDomain imitatedName
+rule link.name-in-host 0.74 min=0.4 urlDomain imitatedName
   all <name-in-host>, @open-link
-rule link.name-in-host.with-lure 0.25 min=0.2 urlDomain imitatedName
+rule link.name-in-host.with-lure 0.24 min=0.2 urlDomain imitatedName
   all <name-in-host>, @suspect-link, @lure
 rule link.weak-name-in-host 0.64 urlDomain imitatedName
   all <weak-name-in-host>, @open-link
@@ -35,15 +35,15 @@ rule link.user-info 0.6 min=0.6 urlDomain imitatedName
   all <user-info>, @open-link
 rule link.user-info.with-lure 0.19 urlDomain imitatedName
   all <user-info>, @suspect-link, @lure
-rule link.name-in-path 0.58 urlDomain imitatedName
+rule link.name-in-path 0.57 urlDomain imitatedName
   all <name-in-path>, @open-link
 rule link.name-in-path.with-lure 0.22 urlDomain imitatedName
   all <name-in-path>, @suspect-link, @lure
 
 # Hiding who is behind it
-rule link.shortener 0.13 urlDomain hiddenLink
+rule link.shortener 0.15 urlDomain hiddenLink
   all <shortener>, @open-link
-rule link.shortener.with-lure 0.32 urlDomain hiddenLink
+rule link.shortener.with-lure 0.3 urlDomain hiddenLink
   all <shortener>, @suspect-link, @lure
 rule link.shared-host 0.23 urlDomain hiddenLink
   all <shared-host>, @open-link
@@ -65,29 +65,29 @@ rule link.disguised-host.with-lure 0.2 min=0.2 urlDomain disguise
   all <disguised-host>, @suspect-link, @lure
 
 # Made up, or bought to be thrown away
-rule link.risky-ending 0.43 min=0.35 urlDomain oddLink
+rule link.risky-ending 0.44 min=0.35 urlDomain oddLink
   all <risky-ending>, @open-link
 rule link.risky-ending.with-lure 0.25 min=0.25 urlDomain oddLink
   all <risky-ending>, @suspect-link, @lure
-rule link.bait-in-domain 0.12 urlDomain oddLink
+rule link.bait-in-domain 0.13 urlDomain oddLink
   all <bait-in-domain>, @open-link
 rule link.bait-in-domain.with-lure 0.1 min=0.1 urlDomain oddLink
   all <bait-in-domain>, @suspect-link, @lure
-rule link.baits-in-host 0.46 urlDomain oddLink
+rule link.baits-in-host 0.45 urlDomain oddLink
   all <baits-in-host>, @open-link
 rule link.baits-in-host.with-lure 0.18 urlDomain oddLink
   all <baits-in-host>, @suspect-link, @lure
-rule link.hyphens-in-host 0.51 urlDomain oddLink
+rule link.hyphens-in-host 0.5 urlDomain oddLink
   all <hyphens-in-host>, @open-link
 rule link.hyphens-in-host.with-lure 0.15 urlDomain oddLink
   all <hyphens-in-host>, @suspect-link, @lure
 rule link.file-path 0.66 urlDomain oddLink
   all <file-path>, @open-link
-rule link.file-path.with-lure 0.17 urlDomain oddLink
+rule link.file-path.with-lure 0.16 urlDomain oddLink
   all <file-path>, @suspect-link, @lure
-rule link.bare-query 0.91 urlDomain oddLink
+rule link.bare-query 0.92 urlDomain oddLink
   all <bare-query>, @open-link
-rule link.bare-query.with-lure 0.21 urlDomain oddLink
+rule link.bare-query.with-lure 0.2 urlDomain oddLink
   all <bare-query>, @suspect-link, @lure
 
 # Slight traits, which real links have too
@@ -95,7 +95,7 @@ rule link.cheap-ending.with-lure 0.1 min=0.1 urlDomain unknownLink
   all <cheap-ending>, @suspect-link, @lure
 rule link.rare-ending.with-lure 0 urlDomain unknownLink
   all <rare-ending>, @suspect-link, @lure
-rule link.dot-com.with-lure 0.2 urlDomain unknownLink
+rule link.dot-com.with-lure 0.18 urlDomain unknownLink
   all <dot-com>, @suspect-link, @lure
 rule link.no-www.with-lure 0 urlDomain unknownLink
   all <no-www>, @suspect-link, @lure
@@ -103,9 +103,9 @@ rule link.bait-in-subdomain.with-lure 0.06 urlDomain unknownLink
   all <bait-in-subdomain>, @suspect-link, @lure
 rule link.bait-in-path.with-lure 0 urlDomain unknownLink
   all <bait-in-path>, @suspect-link, @lure
-rule link.digits-in-domain.with-lure 0.33 urlDomain unknownLink
+rule link.digits-in-domain.with-lure 0.34 urlDomain unknownLink
   all <digits-in-domain>, @suspect-link, @lure
-rule link.hyphen-in-domain.with-lure 0.28 urlDomain unknownLink
+rule link.hyphen-in-domain.with-lure 0.29 urlDomain unknownLink
   all <hyphen-in-domain>, @suspect-link, @lure
 rule link.short-domain.with-lure 0 urlDomain unknownLink
   all <short-domain>, @suspect-link, @lure
@@ -117,7 +117,7 @@ rule link.code-path.with-lure 0 urlDomain unknownLink
   all <code-path>, @suspect-link, @lure
 rule link.lone-code-path.with-lure 0 urlDomain unknownLink
   all <lone-code-path>, @suspect-link, @lure
-rule link.tiny-path.with-lure 0.2 urlDomain unknownLink
+rule link.tiny-path.with-lure 0.21 urlDomain unknownLink
   all <tiny-path>, @suspect-link, @lure
 rule link.unrelated-domain.with-lure 0 urlDomain unknownLink
   all <unrelated-domain>, @suspect-link, @lure
@@ -130,11 +130,11 @@ rule link.random-domain 0.45 min=0.2 urlDomain oddLink
   all <random-domain>, <unrelated-domain>, @open-link
 rule link.cheap-and-unrelated 0.12 urlDomain oddLink
   all <cheap-ending>, <unrelated-domain>, @open-link, @lure
-rule link.risky-and-unrelated 0.34 urlDomain oddLink
+rule link.risky-and-unrelated 0.35 urlDomain oddLink
   all <risky-ending>, <unrelated-domain>, @open-link
 rule link.bait-with-hyphen 0.08 urlDomain oddLink
   all <bait-in-domain>, <hyphen-in-domain>, @open-link
-rule link.name-with-bait 0.28 urlDomain imitatedName
+rule link.name-with-bait 0.27 urlDomain imitatedName
   all <name-in-host> | <weak-name-in-host> | <near-name>, <bait-in-domain> | <bait-in-subdomain>, @open-link
 
 # Names an organisation, and links somewhere that is not its own
@@ -146,13 +146,13 @@ rule shop-brand.link 0 urlDomain foreignLink
   all @shop-brand, @suspect-link, @lure
 rule shop-brand.odd-link 0 urlDomain foreignLink
   all @shop-brand, @odd-link
-rule courier-brand.link 0.16 urlDomain delivery foreignLink
+rule courier-brand.link 0.15 urlDomain delivery foreignLink
   all @courier-brand, @suspect-link, @lure
-rule courier-brand.odd-link 0.26 urlDomain delivery foreignLink
+rule courier-brand.odd-link 0.34 urlDomain delivery foreignLink
   all @courier-brand, @odd-link
 rule official-brand.link 0.51 urlDomain payment foreignLink
   all @official-brand, @suspect-link, @lure
-rule official-brand.odd-link 0.43 urlDomain payment foreignLink
+rule official-brand.odd-link 0.44 urlDomain payment foreignLink
   all @official-brand, @odd-link
 rule service-brand.link 0 urlDomain payment foreignLink
   all @service-brand, @suspect-link, @lure
@@ -164,13 +164,13 @@ rule strong-lure.link 0 wording
   all @strong-lure, @open-link
 rule strong-lure.suspect-link 0 wording
   all @strong-lure, @suspect-link
-rule strong-lure.odd-link 0.24 wording
+rule strong-lure.odd-link 0.25 wording
   all @strong-lure, @odd-link
 rule account-lure.link 0 bank accountProblem
   all @account-lure, @open-link
 rule account-lure.suspect-link 0 bank accountProblem
   all @account-lure, @suspect-link
-rule account-lure.odd-link 0.34 bank accountProblem
+rule account-lure.odd-link 0.36 bank accountProblem
   all @account-lure, @odd-link
 rule delivery-lure.link 0 delivery deliveryProblem
   all @delivery-lure, @open-link
@@ -180,25 +180,25 @@ rule delivery-lure.odd-link 0 delivery deliveryProblem
   all @delivery-lure, @odd-link
 rule official-lure.link 0 payment authority
   all @official-lure, @open-link
-rule official-lure.suspect-link 0.06 payment authority
+rule official-lure.suspect-link 0.05 payment authority
   all @official-lure, @suspect-link
-rule official-lure.odd-link 0.15 payment authority
+rule official-lure.odd-link 0.16 payment authority
   all @official-lure, @odd-link
-rule offer-lure.link 0.1 prize
+rule offer-lure.link 0.11 prize
   all @offer-lure, @open-link
 rule offer-lure.suspect-link 0 prize
   all @offer-lure, @suspect-link
-rule offer-lure.odd-link 0.21 prize
+rule offer-lure.odd-link 0.2 prize
   all @offer-lure, @odd-link
 rule bank-brand.suspect-link 0.41 urlDomain bank foreignLink
   all @bank-brand, @suspect-link
 rule bank-charge.link 0.28 bank unknownCharge
   all @charged | @withdrawal-word, @bank-brand, @suspect-link
-rule courier-brand.unrelated-link 0.62 urlDomain delivery foreignLink
+rule courier-brand.unrelated-link 0.59 urlDomain delivery foreignLink
   all @courier-brand, <unrelated-domain>, @open-link
-rule bank-sign-in.link 0.2 bank asksDetails
+rule bank-sign-in.link 0.22 bank asksDetails
   all @account-lure | @not-you, @bank-word | @bank-brand, @open-link
-rule parcel-with-code.link 0.6 delivery deliveryProblem
+rule parcel-with-code.link 0.58 delivery deliveryProblem
   all @parcel-notice | parcel | package | paquete | envio, <unrelated-domain>, <code-path> | <plain-http> | <tiny-path>, @open-link
   none <short-domain>
 rule prize-with-code.link 0 prize

@@ -1,0 +1,33 @@
+# The lures of both languages, in families.
+
+# What phishing for a sign-in says.
+list account-lure
+  @account-locked | @strange-activity | @verify-details | @restore-access | @new-device | @new-security
+
+list delivery-lure
+  @parcel-stuck | @parcel-fee | @bad-address | @rebook
+
+list official-lure
+  @toll-owed | @fine-owed | @papers-at-risk | @benefit-offer | @health-bait
+
+list offer-lure
+  @points-expiring | @money-waiting | @loan-offer | @job-offer | @investment | @thanks-for-paying
+  @inheritance | @gift ..8 @claim | @claim ..4 @gift | @won ..8 (@gift | @claim | @money | @dear-item)
+
+# The lures of a fake organisation.
+list posing-lure
+  @account-lure | @delivery-lure | @official-lure | @offer-lure | @payment-failed | @update-card
+  @auto-renewed | @reopen-trick | @device-infected | @warranty
+
+list strong-lure
+  @posing-lure | @not-you | @lock-threat | @won | @arrest-threat | @advance-fee | @easy-pay
+
+# Any problem, debt or prize at all. Without one, the slight traits of a link count for nothing.
+list lure
+  @strong-lure | @cancel-charge | @parcel-notice | @owed | @penalty-threat | @cut-off | @pay-demand
+  @gift | @claim | @eligible | @congratulations | @refund-line | @message-waiting | @asks-secret
+  @odd-payment | @stock-greeting | @urgent | @gossip
+
+# A real bank says which card it means ("card ending 2291 is blocked"). A scam cannot.
+list some-account-locked
+  (account | card | cuenta | tarjeta) ..4 (!(<digits> | ending | terminada | terminacion) ..4 @locked)
