@@ -96,7 +96,7 @@ export default [
       "import-x/no-cycle": ["error", { ignoreExternal: true }],
       "@typescript-eslint/no-unused-vars": [
         "error",
-        { argsIgnorePattern: "^_", ignoreRestSiblings: true },
+        { argsIgnorePattern: "^_", varsIgnorePattern: "^_", ignoreRestSiblings: true },
       ],
       // Metro bundles assets through require, and Expo loads its config files with it.
       "@typescript-eslint/no-require-imports": "off",
