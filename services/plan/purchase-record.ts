@@ -1,7 +1,8 @@
+import { isBefore } from "date-fns/isBefore"
 import { z } from "zod"
 import { receiptSchema, type Receipt } from "../../contract"
 import { receiptText } from "../billing/receipt-text"
-import { inTransaction, readRow, writeRow } from "../database/rows"
+import { inTransaction, putRow, readRow } from "../database/rows"
 
 const purchaseRow = z.object({ receipt: receiptText, delivered: z.coerce.boolean() })
 
@@ -10,8 +11,23 @@ export const readPurchase = () => readRow(purchaseRow, "SELECT * FROM purchase")
 
 const asText = (receipt: Receipt) => JSON.stringify(receiptSchema.parse(receipt))
 
+/** A receipt that comes late never takes the place of its own renewal. */
 export const keepReceipt = (receipt: Receipt) =>
-  writeRow("purchase", { id: 1, receipt: asText(receipt), delivered: false })
+  inTransaction(async (database) => {
+    const row = await database.getFirstAsync("SELECT * FROM purchase")
+    const kept = purchaseRow.safeParse(row).data?.receipt
+    const isLate =
+      kept?.purchaseId === receipt.purchaseId &&
+      isBefore(receipt.expiresAt, kept.expiresAt)
+    if (isLate) return
+    await putRow(database, "purchase", {
+      id: 1,
+      receipt: asText(receipt),
+      delivered: false,
+    })
+  })
+
+export const hasUnsentPurchase = async () => (await readPurchase())?.delivered === false
 
 /** Leaves alone a newer receipt that was kept while this one was on its way. */
 export const markDelivered = (receipt: Receipt) =>

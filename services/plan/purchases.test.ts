@@ -126,6 +126,17 @@ describe("a family with one member", () => {
     })
   })
 
+  it("gets a renewal that the server missed, even after a late receipt", async () => {
+    const first = await phone.localBilling.restore()
+    server.down = true
+    await expect(receive(phone.simulate.renewal)).rejects.toThrow("purchaseKept")
+    await expect(phone.acceptReceipt(first)).rejects.toThrow("purchaseKept")
+
+    server.down = false
+    await phone.launch()
+    expect((await phone.readPlanState()).expiresAt).toContain("2027-05-01")
+  })
+
   it("comes back on subscribing again after a lapse", async () => {
     setClock("2027-06-01T12:00:00Z")
     await Promise.all([phone.launch(), member.launch()])
