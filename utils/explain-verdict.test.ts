@@ -41,6 +41,13 @@ it.each([
   expect(findings.map(({ cause }) => cause).join(" ")).toBe(said)
 })
 
+it("quotes the link as well as the name that it does not belong to", () => {
+  const reasons = [reason("foreignLink", [0, 3]), reason("unknownLink", [9, 20])]
+  expect(
+    explainVerdict("DWP: see pay.example", { action: "junk", reasons }).findings
+  ).toEqual([{ cause: "foreignLink", quotes: ["DWP", "pay.example"] }])
+})
+
 it("tells an allowed text with reasons from one with none", () => {
   const outcome = (reasons) => explainVerdict("Hi", { action: "allow", reasons }).outcome
   expect([outcome([reason("urgency")]), outcome([])]).toEqual(["signs", "none"])

@@ -70,8 +70,13 @@ function worthSaying(causes: Cause[]) {
 
 export function explainVerdict(text: string, { action, reasons }: Verdict): Explanation {
   const causes = worthSaying([...new Set(reasons.map(({ cause }) => cause))])
-  const spansOf = (cause: Cause) =>
-    reasons.flatMap((reason) => (reason.cause === cause ? reason.spans : []))
+  // The one line about links quotes for all of them, or it might show a name and no link.
+  const spansOf = (cause: Cause) => {
+    const quoted = LINK_CAUSES.includes(cause) ? LINK_CAUSES : [cause]
+    return reasons.flatMap((reason) =>
+      quoted.includes(reason.cause) ? reason.spans : []
+    )
+  }
   const allowedOutcome = reasons.length > 0 ? "signs" : "none"
   return {
     outcome: action === "junk" ? "scam" : allowedOutcome,
