@@ -5,7 +5,7 @@ import { periodSchema } from "./receipt"
 import { shareCodeSchema } from "./share-code"
 
 /** Three days, in hours, so that server and phone agree across a clock change. */
-export const GRACE_PERIOD_HOURS = 72
+const GRACE_PERIOD_HOURS = 72
 
 /** The first moment at which a plan that expired at `expiresAt` counts as Free. */
 export function graceEndsAt(expiresAt: Date | string): Date {

@@ -3,7 +3,7 @@ import { z } from "zod"
 export const periodSchema = z.enum(["monthly", "yearly"])
 export type Period = z.infer<typeof periodSchema>
 
-export const productIdSchema = z.enum(["family.monthly", "family.yearly"])
+const productIdSchema = z.enum(["family.monthly", "family.yearly"])
 export type ProductId = z.infer<typeof productIdSchema>
 
 export const PRODUCT_PERIOD: Record<ProductId, Period> = {
@@ -12,13 +12,12 @@ export const PRODUCT_PERIOD: Record<ProductId, Period> = {
 }
 
 /** What the local billing service issues. A renewal keeps the `purchaseId`. */
-export const localReceiptSchema = z.object({
+const localReceiptSchema = z.object({
   store: z.literal("local"),
   purchaseId: z.guid().toLowerCase(),
   productId: productIdSchema,
   expiresAt: z.union([z.iso.datetime({ offset: true }), z.iso.date()]),
 })
-export type LocalReceipt = z.infer<typeof localReceiptSchema>
 
 /** A real store's receipt joins this union. */
 export const receiptSchema = z.discriminatedUnion("store", [localReceiptSchema])

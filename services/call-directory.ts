@@ -4,8 +4,6 @@ import callDirectory, {
 } from "../modules/call-directory"
 import { oneAtATime } from "../utils/one-at-a-time"
 
-export type { CallDirectoryStatus }
-
 /** After anything but "loaded", iOS still holds the earlier list. */
 export type ReloadOutcome = "loaded" | "disabled" | "busy" | "too-many" | "failed"
 

@@ -1,7 +1,7 @@
 import en from "../locales/en/translation.json"
 import es from "../locales/es/translation.json"
 
-export type GuideSection = keyof typeof en.guide.sections
+type GuideSection = keyof typeof en.guide.sections
 
 /** A text's first line is its headline. */
 export interface GuideStep {

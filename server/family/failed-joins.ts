@@ -4,7 +4,7 @@ import type { Database, InstallHash } from "../database/schema"
 import { Refusal } from "../refusal"
 import { sha256 } from "../sha256"
 
-export const FAILED_JOIN_MINUTES = 15
+const FAILED_JOIN_MINUTES = 15
 export const FAILED_JOINS_PER_INSTALL = 10
 /** Install ids are free to make up, so this limit is the one that stops guessing. */
 export const FAILED_JOINS_PER_ADDRESS = 300

@@ -4,7 +4,7 @@ import { writeAlone } from "../database/write-alone"
 import { withRenewal } from "./renewal"
 
 /** For this long after expiry, subscribing again gives back the same family. */
-export const LAPSED_PLAN_DAYS = 365
+const LAPSED_PLAN_DAYS = 365
 
 /** Deletes plans that expired long ago, and with them their holders and members. */
 export async function deleteLapsedPlans(backend: Backend, signal?: AbortSignal) {

@@ -9,7 +9,7 @@ import { connectTo } from "./connect"
 
 export const BUNDLED_VERSION = ruleSources.version
 
-export const sha256 = (bytes) => createHash("sha256").update(bytes).digest("hex")
+const sha256 = (bytes) => createHash("sha256").update(bytes).digest("hex")
 
 export const ruleFile = (options, sources = ruleSources) => compileRules(sources, options)
 

@@ -24,7 +24,7 @@ jest.mock("expo-notifications", () => {
   }
 })
 
-export const SETTINGS = { wifiOnly: false, alertsEnabled: true }
+const SETTINGS = { wifiOnly: false, alertsEnabled: true }
 
 /** The app's real services, with a database, keychain and rule folder of their own. */
 export function newPhone() {
