@@ -4,9 +4,9 @@ import { tmpdir } from "node:os"
 import { join } from "node:path"
 
 export const ROOT = join(__dirname, "..")
-export const PACKAGE = ["--package-path", "native-tests", "--scratch-path", "/work/build"]
+export const PACKAGE = ["--package-path", "native-tests", "--scratch-path", "/mnt/build"]
 
-/** A folder that lasts until this process ends. The chroot sees it as /work. */
+/** A folder that lasts until this process ends. The chroot sees it as /mnt. */
 export const workFolder = mkdtempSync(join(tmpdir(), "native-tests-"))
 process.on("exit", () => rmSync(workFolder, { recursive: true }))
 

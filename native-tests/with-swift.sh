@@ -4,7 +4,7 @@
 #
 #   with-swift.sh WORK_DIR COMMAND...
 #
-# The command starts in /repo, which is this repository, read-only. WORK_DIR is at /work.
+# The command starts in /repo, which is this repository, read-only. WORK_DIR is at /mnt.
 set -eu
 
 repo=$(cd "$(dirname "$0")/.." && pwd)
@@ -27,7 +27,7 @@ make_root() {
   chroot "$root" apt-get update -qq
   chroot "$root" apt-get install -qq --no-install-recommends \
     swiftlang swiftlang-dev libjavascriptcoregtk-4.1-dev pkg-config g++ git
-  mkdir -p "$root/repo" "$root/work"
+  mkdir -p "$root/repo"
   touch "$root/.ready"
 }
 
@@ -43,6 +43,6 @@ exec unshare --mount sh -ec '
   shift 3
   mount -t proc proc "$root/proc"
   mount --bind -o ro "$repo" "$root/repo"
-  mount --bind "$work" "$root/work"
+  mount --bind "$work" "$root/mnt"
   exec chroot "$root" env --chdir=/repo HOME=/root TMPDIR=/tmp JSC_useJIT=false "$@"
 ' sh "$root" "$repo" "$work" "$@"
