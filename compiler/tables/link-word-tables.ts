@@ -17,7 +17,9 @@ export function skeletonOf(name: string): string {
 function boundsFor(word: string, kind: LinkWord): number {
   const letters = plainWords(word).join("")
   const both = LinkWord.NeedsBoundBefore | LinkWord.NeedsBoundAfter
-  if (kind === LinkWord.WeakName) return both
+  if (kind === LinkWord.WeakName) {
+    return letters.length > SHORTEST_UNBOUNDED ? LinkWord.NeedsBoundBefore : both
+  }
   if (letters.length >= SHORTEST_UNBOUNDED) return 0
   // No word starts with "cvs" or "usps", though "herbs" ends with "rbs".
   const isAcronym = kind === LinkWord.Name && /[^aeiouy]{3}/.test(letters)

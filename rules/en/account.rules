@@ -17,6 +17,7 @@ list account-locked
   (account | card | profile) ..4 (closed | at risk | under review) | (account | id | password | profile) ..4 (expire | expired | expires)
   (limited | restricted) (what | your) | (transfer | payment | funds | deposit) ..5 (on hold | held | frozen | blocked)
   (problem | issue) with your (account | card | profile | id)
+  lock your account
 
 list lock-threat
   (avoid | prevent | risk | result in | lead to) ..4 (@locked | cancellation | interruption | loss | losing | closing)
@@ -43,6 +44,7 @@ list not-you
   (didnt | did not | did nt | dont | do not | havent | have not | never) ..1 (authori* | recogni* | request* | make | made | initiate* | place* | attempt* | approve* | order* | do this | perform* | purchase* | book* | buy | send | sign)
   if ..2 (unrecogni* | unauthori* | incorrect | fraud*) | was (this | it | that) you | not (authori* | recogni*)
   if you (do | did) not (please | contact | call | kindly) | (didnt | did not) do (this | it | that)
+  if (not | no) ..1 (call | contact | ring | visit | click | go | tap | please | <unknown-link> | <phone>) | did you ..1 (send | make | attempt | authori* | approve | spend | try)
 
 list cancel-charge
   to (cancel | dispute | reverse | decline | reject | deny | void)
@@ -56,6 +58,7 @@ list charged
   (charged | debited | billed | sent | spent | paid | bought | authorized | authorised) ..4 <amount>
   (withdrawal | transfer | payment | wire) ..6 (initiated | pending | requested | attempted | being | scheduled | processing | in progress)
   <amount> ..3 (withdrawn | taken | will be) | (deduction | booking | subscription) ..4 <amount>
+  (send | spend) <amount>
 
 list verify-details
   (verif* | confirm* | updat* | validat* | authenticat* | review | reconfirm | reverify | complete | provide | submit | enter | fill | supply) ..3 (identity | details | detail | information | info | informations | credentials | account | accounts | billing | kyc | pan | yourself | ownership | records | data | wallet | document* | card)
@@ -74,7 +77,7 @@ list sign-in
   login | logon | signin | (log | sign) (in | on | into)
 
 list new-security
-  (new | latest | mandatory | upgraded) ..2 (security | regulation* | terms | firmware) | kyc | 2fa
+  (new | latest | mandatory | upgraded) ..2 (security (system | update | feature* | measure* | check*) | regulation* | firmware) | kyc | 2fa
   (system | security | server | database) (upgrade | maintenance | error | migration) | data breach
 
 list device-infected
@@ -82,7 +85,7 @@ list device-infected
   (computer | device | phone | iphone | pc | laptop | sim) ..6 (virus* | infected) | (virus* | infected) ..5 (computer | device | phone | iphone | pc | laptop)
   (computer | device | phone | iphone | pc | laptop | router | ip | network | windows) ..5 (hacked | compromis* | at risk | breached | exposed)
   (windows | antivirus | firewall | protection) ..3 (expired | suspend* | disabled | license | licence)
-  (icloud | cloud | photos) ..6 (full | deleted | erased | lost) | (lost | missing) (iphone | ipad) ..5 (found | located)
+  (icloud | cloud | photos) ..6 (full | deleted | erased | lost) | (lost | missing) (iphone | ipad) ..8 (located | location)
   computer ..5 (sending | leaking) | certified technician
 
 list bank-word

@@ -71,8 +71,8 @@ list secret
   (medicare | fsa) id | memorable information | (bank | checking) account number | 16 digits | security code
 
 list odd-payment
-  (pay* | buy | purchase | send | need | grab | accept* | by | with | via | in | using | some) ..4 (gift (card | cards) | giftcard* | bitcoin | btc | usdt | crypto | moneypak | moneygram | western union | prepaid card* | green dot)
-  (apple | itunes | steam | google play | amazon | target | vanilla) ..1 (cards | vouchers) | scratch ..4 (codes | back)
+  (pay* | buy | purchase | send | need | grab | accept*) ..4 @untraceable-money | (by | with | via | in | using) ..1 @untraceable-money
+  (apple | itunes | steam | google play | amazon | target | vanilla) ..1 (cards | vouchers) | scratch off ..3 (codes | back)
   pay* ..2 (by | with | via | through) (zelle | cash app | cashapp | wire) | (safe | secure | holding) (account | wallet)
   cashiers check | courier ..3 collect
   (protected | secure | safe | government) (account | vault | locker) | (move | transfer) your (funds | money | savings | assets) | anydesk | teamviewer | barcode ..4 cash
@@ -87,3 +87,6 @@ list wanted-secret
 
 list never
   never | wont | will not | (dont | not) (share | ask | give | need) | nobody | no one
+
+list untraceable-money
+  gift (card | cards) | giftcard* | bitcoin | btc | usdt | crypto | moneypak | moneygram | western union | prepaid card* | green dot

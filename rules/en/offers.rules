@@ -2,7 +2,7 @@
 
 list won
   (you | u | youve | number | mobile | name) ..3 (won | awarded | drawn) | (been | was | were | are | be) ..1 (selected | chosen | picked) ..4 (receive | win | prize | reward | gift | <amount> | winner) | (have | has | ve) win
-  winner | winners | winnings | jackpot | lottery | lotto | sweepstake* | lucky (winner* | draw | customer* | number | day) | (1st | 2nd | 3rd | first | second | third) (place | prize)
+  winner | winners | winnings | jackpot | lottery | lotto | sweepstake* | lucky (winner* | draw | customer* | number | day) | (1st | 2nd | 3rd | first | second | third) (place | prize) ..5 (draw | raffle | giveaway | sweepstake* | lottery)
   (picked | selected | chosen) you (to | for | as) | powerball | mega millions | you (are | re) ..3 (selections | finalist*)
   (selected | chosen | picked) ..2 (receive | win) | (number | you) ..2 gained | await* collection
   you ..1 (win | wins) ..2 (<amount> | prize | iphone*)
@@ -49,7 +49,7 @@ list advance-fee
 
 list job-offer
   (part time | parttime | remote | online | flexible | home based | full time) ..3 (job | jobs | work | position* | role* | opportunit* | assistant* | staff | employee*)
-  work* from home | mystery shopper* | secret shopper* | (hiring | recruit*) | your (resume | cv | profile) ..5 (recommend* | selected | impress* | match* | found)
+  work* from home | mystery shopper* | secret shopper* | (hiring | recruit*) ..8 (remote | online | daily | part time | <amount>) | your (resume | cv | profile) ..5 (recommend* | selected | impress* | match* | found)
   (rating | liking | like | reviewing | boost* | optimiz* | optimis*) ..2 (videos | products | hotels | apps | posts | movies) | (wrap | decal*) ..4 (car | vehicle)
   part timer* | (package | parcel) inspector | reship* | (review | rating | online | simple) (task | tasks) | (background | resume) ..3 recommended | recruitment | no interview
 
@@ -60,13 +60,13 @@ list easy-pay
   (salary | pay | paying | pays | commission) ..4 (daily | (a | per) day) | instant pay
 
 list investment
-  (guaranteed | daily | weekly | monthly | huge) ..1 (returns | profit* | gains) | (double | triple | multiply) your
+  (guaranteed | daily | weekly | monthly | huge) ..1 (returns | profit* | gains) | (double | triple | multiply) your (money | savings | investment | crypto* | bitcoin | income)
   (crypto* | bitcoin | btc | forex | stock | stocks | trading | investment | gold | mining) ..3 (group | signal* | tips | picks | platform | opportunit* | club | mentor | expert | bot | profit* | program*)
   airdrop | passive income | risk free | (recover* | retriev*) ..4 (lost | stolen) ..2 (funds | money | crypto*) | (lost | stolen) ..4 (crypto* | funds | scam)
   zero risk | turn <amount> into | (vip | trading | stock) group | i trade | (weekly | monthly) returns | (bond | return* | profit*) ..4 guaranteed | connect ..1 wallet | blockchain | gold (futures | options)
 
 list inheritance
-  inherit* ..12 (million | <amount>) | no next of kin | (late | deceased) client | (same | shares your) (surname | last name) | (donat* | share | split) ..6 million | business proposal
+  inherit* ..12 (million | <amount>) | next of kin ..8 (<amount> | million | estate) | (<amount> | million) ..8 next of kin | (late | deceased) client | (same | shares your) (surname | last name) ..12 (<amount> | million | estate) | (donat* | share | split) ..6 million | business proposal
   <amount> million | million (dollars | pounds | euros | usd)
   widow ..12 (leave | donat* | fund*) | donating ..3 <amount>
   (million | milion) ..8 (charity | transfer to you)

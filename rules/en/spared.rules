@@ -13,6 +13,7 @@ list care
   evacuat* | shelter | tornado | hurricane | wildfire | storm | 911 | 999 | recall* | missing (person | child | adult) | funeral | towed
   donor* | blood drive | home (health | care) | hearing aid* | eye (test | exam) | ems | cpap | wheelchair | flu | vaccin*
   hearing | jury service | attorney | solicitor | need for ..1 (negative | positive | platelets)
+  medical equipment | antibiotic* | sugar | readings | inhaler | physio* | screening | rehab | found ..2 (gentleman | lady | man | woman)
 
 list threat-to-life
   (we | i) (have | got | ve got | took | are holding | have got) your (daughter | son | wife | husband | mother | father | mom | mum | dad | child | kid | kids | grandson | granddaughter | grandchild | sister | brother | family | girl | boy | nephew | niece)
@@ -24,10 +25,11 @@ list threat-to-life
   (end | take) (my | your) (life | own life) | suicid* | (cut | break) ..2 (finger* | legs | throat) | in pieces | body bag
   evacuate | evacuation (order | warning) | (take | seek) (shelter | cover) | shelter in place | active shooter | life threatening | fall detected
   (a | the) (bomb | grenade | gun | knife) | (be | get | gets) (killed | murdered) | wont live | last (night | day) alive | say your goodbyes | in the ground | (is | are) with us ..12 alive
+  flood (warning | alert) | (tornado | hurricane | wildfire | tsunami) (warning | watch | alert) | (call | dial) (911 | 999) | high ground | rest centre
 
 list medical-supply
   your ..1 (medication* | medicine* | prescription* | insulin | oxygen | refill)
 
 list business-word
   account | acct | card | bank* | payment* | billing | fee | fees | refund* | rebate | loan | wallet | subscription | password | toll* | tax | fine
-  parcel | package | shipment | points | crypto* | bitcoin | computer | benefits | warranty | identity | login | job | prize | reward*
+  parcel | package | shipment | points | crypto* | bitcoin | computer | benefits | warranty | identity | login | job | jobs | salary | reward* | funds | money | cash | bill | invoice | debt | order | delivery | membership | antivirus | wire | atm

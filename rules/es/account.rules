@@ -42,6 +42,7 @@ list not-you
   si (fue | es) un error | (fue | ha sido) usted | (fuiste | has sido) (tu | vos)
   de no ser (asi | usted) | no (ha | has) sido (usted | tu) | desconocer*
   no es (suya | suyo | tuya | tuyo)
+  si no (llame | llama | marque | comuniquese | ingrese | entre)
 
 list cancel-charge
   para ..1 (cancel* | anul* | deten* | revert* | rechaz* | disput* | frenar* | paraliz* | extornar | reversar)
@@ -71,6 +72,7 @@ list restore-access
   reactiv* | desbloque* | (restablec* | restablez* | reestablec* | restaure | restaurar | rehabilitar) ..2 (@account | aqui | en) | restablecerl* | restablezcal* | (activarl* | activel* | actival* | habilitarl* | recuperarl*)
   (recuper* | proteg* | protej* | asegur* | activ* | habilit*) ..2 (cuenta | acceso | fondos | tarjeta | usuario)
   sincroniz*
+  desincroniz*
 
 list sign-in
   (inici* | iniciar) sesion | (acced* | ingres* | entr* | conect*) a ..1 (banca | cuenta | area)

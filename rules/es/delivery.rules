@@ -11,6 +11,7 @@ list parcel-stuck
   no ..4 (entregar* | entregad* | entrego | repartir) | (imposible | intentamos | intentado | intento de | fallo) ..2 entreg*
   (devuelt* | devolucion | devolver*) al (remitente | origen) | (problema* | incidencia | error) ..4 @parcel | (estaba | estabas) ausente | no habia nadie
   no (te | le | lo) ..2 (localizado | encontrado | encontramos) ..3 (domicilio | casa) | @parcel ..8 (problema | incidencia | centro de (distribucion | importacion | clasificacion) | almacen | terminal) | (dinero | efectivo) (no declarado | sin declarar)
+  centro de importacion
 
 list bad-address
   (direccion | domicilio | codigo postal | etiqueta) ..5 (incomplet* | incorrect* | invalid* | erron* | equivocad* | ilegible | no (es | coincide | valida) | insuficiente | danad*)

@@ -2,7 +2,8 @@
 
 list benefit-offer
   (reembolso | devolucion | reintegro | saldo a favor) ..4 (impuesto* | fiscal | renta | irpf | tributari* | hacienda | irs | sat) | (impuesto* | hacienda | tributaria | irs | sat) ..6 (reembols* | devolucion | devolver* | saldo a favor)
-  estimulo | subsidio* | subvencion* | (bono | ayuda | apoyo | cheque | beneficio) ..3 (gobierno | federal | estatal | social | economic* | bienestar | familiar | solidari* | covid | alimentari* | @money)
+  estimulo | subsidio* | subvencion* | (bono | ayuda | apoyo | cheque | beneficio) ..3 (gobierno | federal | estatal | social | economic* | bienestar | familiar | solidari* | covid | alimentari*)
+  (ayuda | apoyo | cheque) de @money
   tarjeta (flex | de (comida | alimentos))
   amnistia | residencia ..6 sin (entrevista | salir | ir) | mayores de <digits> ..8 @money | programa ..4 (gobierno | alivio)
 

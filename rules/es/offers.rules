@@ -2,7 +2,7 @@
 
 list won
   ganador* | ganaste | (ha | has) ganado | (usted | numero | celular | linea) gano | gano (un | una | @money) | agraciad* | premiad* | (el | la | fue) afortunad* | (sido | fue | fuiste | resulto | resultaste | saliste) (seleccionad* | elegid* | escogid* | sortead*)
-  loteria | (primer | segundo | tercer) (lugar | premio | puesto)
+  loteria | (primer | segundo | tercer) (lugar | premio | puesto) ..4 sorteo
   (te | le) ha tocado | (le | te) (premia | premian | premiamos) | favorecid* | resultados del sorteo | (nombre | numero) ..5 sorteo
   obtuviste ..3 lugar | (lugar | puesto) en ..1 sorteo | ganaron
   <start> ..1 gano | premia (tu | su) | ud gano
@@ -31,6 +31,7 @@ list money-waiting
   (tiene | tienes) un credito de @money | (localizado | encontrado | recuperado) @money | (por error | sin querer) ..12 (devolv* | regres*)
   (depositamos | mande | envie | enviado | hecho | consignacion) ..6 (por error | sin querer | equivocacion)
   (le | te) (debe | devuelve) ..3 @money | @money (a | por | sin) cobrar | retroactivo
+  (recibido | recibir | confirmar) ..1 reembolso | (pago | cobr*) ..3 dos veces
 
 list loan-offer
   (prestamo* | credito) ..6 (aprobad* | preaprobad* | autorizad* | listo | concedid*) | (aprobad* | preaprobad* | autoriza) ..4 (@money | prestamo*)
@@ -40,8 +41,8 @@ list loan-offer
 
 list advance-fee
   (cuota | tarifa | gastos | deposito | fianza | comision | pago | seguro) ..1 (apertura | gestion | tramite | liberacion | activacion | garantia | procesamiento | unica | inscripcion | notari*)
-  solo (pague | paga | cubra | falta) | para liberar*
-  (impuesto* | @money) ..2 por adelantado | (anticipo de | adelantar) @money | comprador ..5 tiempo compartido | (cubra | cubre) ..2 (tramite | impuesto* | envio | manejo | gastos) | depositando | solo (faltan | hay que pagar)
+  solo (pague | paga | cubra) | solo falta ..2 (deposito | pago | pagar | cuota) | para liberar*
+  (impuesto* | @money) ..2 por adelantado | (anticipo de | adelantar) @money | comprador ..5 tiempo compartido | (cubra | cubre) ..2 (tramite | impuesto* | envio | manejo | gastos) | depositando | solo (faltan los impuestos | hay que pagar)
   deposite ..3 (fianza | apertura | gestion | tramite) | cubra (el | la | los) (traslado | costo | flete) | pague solo
   solo (impuestos | pagas | abonas | cancele) | para ..1 (papeleo | tramite) deposit*
 
@@ -65,7 +66,7 @@ list investment
   con @money cobr* @money
 
 list inheritance
-  herencia ..8 (millones | @money) | sin herederos | mismo apellido | (donar* | donacion | repartir) ..6 millones | millones de (dolares | euros)
+  herencia ..8 (millones | @money) | sin herederos | mismo apellido ..10 (millones | @money | herederos) | (donar* | donacion | repartir) ..6 millones | millones de (dolares | euros)
   (dejarle | donarle) ..1 @money | enferma terminal
 
 list message-waiting

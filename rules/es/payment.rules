@@ -13,7 +13,7 @@ list toll-owed
 list fine-owed
   (multa* | sancion* | infraccion* | comparendo* | boleta | citacion) ..5 (trafico | transito | estacionamiento | aparcamiento | velocidad | pendiente* | @owed | vehiculo)
   (pag* | abon* | liquid* | tiene | tienes | dispone) ..4 (multa* | sancion* | infraccion* | comparendo*) | fotomulta*
-  (factura | ticket | deuda) de (estacionamiento | aparcamiento | parqueo) | zona azul | luz roja | foto deteccion | (multa | sancion) de @money | notifica* ..2 infraccion
+  (factura | ticket | deuda) de (estacionamiento | aparcamiento | parqueo) | zona azul ..6 (denuncia | multa | ticket) | luz roja | foto deteccion | (multa | sancion) de @money | notifica* ..2 infraccion
   radar ..6 vehiculo | denuncia por ..2 (estacionamiento | velocidad) | sera multad*
   (boleto | boleta | ticket) de (estacionamiento | transito)
 

@@ -12,6 +12,7 @@ list care
   evacu* | refugio | albergue | tornado | huracan | sismo | tormenta | 112 | desaparecid* | funeral | grua
   donar sangre | donante* | ven a donar | enferm* | audifono* | andadera | silla de ruedas | gripe
   audiencia | abogad* | firma de | me llame
+  inhalador | anticoagulante | preanestesia | fisioterapia | antibiotic* | trabajador* social
 
 list threat-to-life
   (tenemos | tengo | nos llevamos | levantamos | agarramos) a (su | tu | sus | tus) (hij* | espos* | marido | mujer | madre | padre | mama | papa | niet* | herman* | familia* | sobrin* | nin*)
@@ -21,10 +22,11 @@ list threat-to-life
   quitarme la vida | suicid* | cort* ..2 (dedo* | oreja | cuello) | en pedazos
   evacue* | orden de evacuacion | (busque | busca) refugio | tirador activo | peligro de muerte | caida detectada
   (una | la) (bomba | granada | pistola | escopeta | navaja) | un tiro | metemos bala | (amanece* | aparece*) muert* | no amaneces | seguir (viva | vivo)
+  alerta (por | de) (huracan | tornado | inundacion | incendio | tsunami) | proteccion civil | desbordamiento | llame al (112 | 911)
 
 list medical-supply
   (su | tu | sus | tus) (medicament* | medicina* | medicacion | receta* | insulina | oxigeno)
 
 list business-word
   cuenta | tarjeta | banc* | pago | tasa | tarifa | reembolso | prestamo* | suscripcion | contrasena | clave | peaje* | multa | impuesto*
-  paquete | envio | puntos | cripto* | computador* | ordenador | identidad | usuario | sesion | empleo | premio | compra | cargo | transferencia
+  paquete | envio | puntos | cripto* | computador* | ordenador | identidad | usuario | sesion | empleo | salario | compra | cargo | transferencia | dinero | factura | deuda | credito | pedido | entrega | datos | fondos | inversion

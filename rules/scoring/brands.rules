@@ -28,4 +28,4 @@ list official-brand
   @government-name | @toll-name | <start> ..1 (@government-weak-name | @toll-weak-name)
 
 list service-brand
-  @carrier-name | @utility-name | <start> ..1 (@carrier-weak-name | @utility-weak-name)
+  !@mention (@carrier-name | @utility-name) | <start> ..1 (@carrier-weak-name | @utility-weak-name)

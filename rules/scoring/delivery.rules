@@ -1,40 +1,40 @@
 # Fake parcel, redelivery and customs notices: each lure, with each way to act on it.
 
-rule parcel-stuck.link 0.11 max=0.5 delivery deliveryProblem
-  all @parcel-stuck, @open-link
-rule parcel-stuck.suspect-link 0.29 max=0.5 delivery deliveryProblem
+rule parcel-stuck.link 0.06 max=0.5 delivery deliveryProblem
+  all @parcel-stuck, @business-link
+rule parcel-stuck.suspect-link 0.45 max=0.5 delivery deliveryProblem
   all @parcel-stuck, @suspect-link
-rule parcel-stuck.brand-link 0.05 delivery deliveryProblem
+rule parcel-stuck.brand-link 0 delivery deliveryProblem
   all @parcel-stuck, @open-link, @organisation
 rule parcel-stuck.call 0 max=0.35 delivery deliveryProblem
-  all @parcel-stuck, @callback
+  all @parcel-stuck, @business-call
 rule parcel-stuck.brand-call 0 delivery deliveryProblem
   all @parcel-stuck, @callback, @organisation
 
-rule bad-address.link 0.21 max=0.5 delivery deliveryProblem
-  all @bad-address, @open-link
-rule bad-address.suspect-link 0.3 max=0.5 delivery deliveryProblem
+rule bad-address.link 0.27 max=0.5 delivery deliveryProblem
+  all @bad-address, @business-link
+rule bad-address.suspect-link 0.42 max=0.5 delivery deliveryProblem
   all @bad-address, @suspect-link
-rule bad-address.call 0.15 max=0.35 delivery deliveryProblem
-  all @bad-address, @callback
+rule bad-address.call 0 max=0.35 delivery deliveryProblem
+  all @bad-address, @business-call
 
-rule parcel-fee.link 0.47 max=0.5 delivery debt
-  all @parcel-fee, @open-link
-rule parcel-fee.suspect-link 0.3 max=0.5 delivery debt
+rule parcel-fee.link 0.46 max=0.5 delivery debt
+  all @parcel-fee, @business-link
+rule parcel-fee.suspect-link 0.45 max=0.5 delivery debt
   all @parcel-fee, @suspect-link
-rule parcel-fee.call 0 max=0.35 delivery debt
-  all @parcel-fee, @callback
+rule parcel-fee.call 0.11 max=0.35 delivery debt
+  all @parcel-fee, @business-call
 
-rule rebook.link 0.11 max=0.5 delivery deliveryProblem
-  all @rebook, @open-link
-rule rebook.suspect-link 0.11 max=0.5 delivery deliveryProblem
+rule rebook.link 0.13 max=0.5 delivery deliveryProblem
+  all @rebook, @business-link
+rule rebook.suspect-link 0.13 max=0.5 delivery deliveryProblem
   all @rebook, @suspect-link
 rule rebook.call 0 max=0.35 delivery deliveryProblem
-  all @rebook, @callback
+  all @rebook, @business-call
 
 rule parcel-notice.link 0 max=0.5 delivery wording
-  all @parcel-notice, @open-link
-rule parcel-notice.suspect-link 0.09 max=0.5 delivery wording
+  all @parcel-notice, @business-link
+rule parcel-notice.suspect-link 0 max=0.2 delivery wording
   all @parcel-notice, @suspect-link
-rule parcel-notice.call 0 max=0.35 delivery wording
-  all @parcel-notice, @callback
+rule parcel-notice.call 0 max=0.2 delivery wording
+  all @parcel-notice, @business-call

@@ -30,4 +30,8 @@ list lure
 
 # A real bank says which card it means ("card ending 2291 is blocked"). A scam cannot.
 list some-account-locked
-  (account | card | cuenta | tarjeta) ..4 (!(<digits> | ending | terminada | terminacion) ..4 @locked)
+  (your | su | tu) ..2 (account | card | cuenta | tarjeta) ..4 (!(<digits> | ending | terminada | terminacion) ..4 @shut)
+
+list shut
+  locked | blocked | suspended | disabled | deactivated | frozen | restricted | compromised
+  bloquead* | suspendid* | desactivad* | inhabilitad* | congelad* | restringid*

@@ -1,58 +1,54 @@
 # Pressure and stock wording, whatever the subject: each lure, with each way to act on it.
 
-rule urgent.link 0.37 max=0.5 urgency
-  all @urgent, @open-link
-rule urgent.suspect-link 0.04 max=0.5 urgency
+rule urgent.suspect-link 0.21 max=0.5 urgency
   all @urgent, @suspect-link
 
-rule hurry.suspect-link 0.2 max=0.5 urgency
+rule hurry.suspect-link 0.2 max=0.2 urgency
   all @hurry, @suspect-link
-rule hurry.call 0.23 max=0.35 urgency
-  all @hurry, @callback
+rule hurry.call 0.2 max=0.2 urgency
+  all @hurry, @business-call
 
-rule within-the-hour.suspect-link 0.28 max=0.5 urgency
+rule within-the-hour.suspect-link 0.36 max=0.5 urgency
   all @within-the-hour, @suspect-link
-rule within-the-hour.call 0.31 max=0.35 urgency
-  all @within-the-hour, @callback
+rule within-the-hour.call 0.35 max=0.35 urgency
+  all @within-the-hour, @business-call
 
-rule alarm-heading.suspect-link 0.4 max=0.5 wording
+rule alarm-heading.suspect-link 0.2 max=0.2 wording
   all @alarm-heading, @suspect-link
-rule alarm-heading.call 0 max=0.35 wording
-  all @alarm-heading, @callback
+rule alarm-heading.call 0 max=0.2 wording
+  all @alarm-heading, @business-call
 
-rule stock-greeting.link 0.37 max=0.5 wording
-  all @stock-greeting, @open-link
-rule stock-greeting.suspect-link 0.14 max=0.5 wording
+rule stock-greeting.link 0.5 max=0.5 wording
+  all @stock-greeting, @business-link
+rule stock-greeting.suspect-link 0.17 max=0.2 wording
   all @stock-greeting, @suspect-link
-rule stock-greeting.call 0 max=0.35 wording
-  all @stock-greeting, @callback
+rule stock-greeting.call 0 max=0.2 wording
+  all @stock-greeting, @business-call
 
-rule follow-link.link 0.24 max=0.5 wording
-  all @follow-link, @open-link
-rule follow-link.suspect-link 0.13 max=0.5 wording
+rule follow-link.suspect-link 0.2 max=0.2 wording
   all @follow-link, @suspect-link
 
-rule helpdesk.call 0 max=0.35 wording
-  all @helpdesk, @callback
+rule helpdesk.call 0 max=0.2 wording
+  all @helpdesk, @business-call
 
-rule asks-secret.link 0.5 asksDetails
-  all @asks-secret, @open-link
-rule asks-secret.call 0.57 asksDetails
-  all @asks-secret, @callback
-rule asks-secret.reply 0.77 asksDetails
+rule asks-secret.link 0.51 asksDetails
+  all @asks-secret, @business-link
+rule asks-secret.call 0.72 asksDetails
+  all @asks-secret, @business-call
+rule asks-secret.reply 0.76 asksDetails
   all @asks-secret, @open-reply
 
-rule odd-payment.link 0.34 payment debt
-  all @odd-payment, @open-link
-rule odd-payment.call 0.68 payment debt
-  all @odd-payment, @callback
+rule odd-payment.link 0.38 payment debt
+  all @odd-payment, @business-link
+rule odd-payment.call 0.97 payment debt
+  all @odd-payment, @business-call
 rule odd-payment.reply 1 payment debt
   all @odd-payment, @open-reply
 
 rule secrecy.call 0.35 max=0.35 urgency
-  all @secrecy, @callback
+  all @secrecy, @business-call
 rule secrecy.reply 0.5 max=0.5 urgency
   all @secrecy, @open-reply
 
-rule in-trouble.call 0.28 max=0.35 newNumber
-  all @in-trouble, @callback
+rule in-trouble.call 0.25 max=0.35 newNumber
+  all @in-trouble, @business-call

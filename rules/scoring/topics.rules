@@ -1,44 +1,44 @@
 # Single words by subject: each lure, with each way to act on it.
 
-rule undo-word.suspect-link 0 max=0.5 wording
+rule undo-word.suspect-link 0 max=0.2 wording
   all @undo-word, @suspect-link
-rule undo-word.call 0 max=0.35 wording
-  all @undo-word, @callback
+rule undo-word.call 0 max=0.2 wording
+  all @undo-word, @business-call
 
-rule fee-word.suspect-link 0 max=0.5 wording
+rule fee-word.suspect-link 0 max=0.2 wording
   all @fee-word, @suspect-link
-rule fee-word.call 0 max=0.35 wording
-  all @fee-word, @callback
+rule fee-word.call 0 max=0.2 wording
+  all @fee-word, @business-call
 
-rule legal-word.suspect-link 0.15 max=0.5 wording
+rule legal-word.suspect-link 0.2 max=0.2 wording
   all @legal-word, @suspect-link
-rule legal-word.call 0.03 max=0.35 wording
-  all @legal-word, @callback
+rule legal-word.call 0 max=0.2 wording
+  all @legal-word, @business-call
 
-rule identity-word.suspect-link 0 max=0.5 wording
+rule identity-word.suspect-link 0.1 max=0.2 wording
   all @identity-word, @suspect-link
-rule identity-word.call 0 max=0.35 wording
-  all @identity-word, @callback
+rule identity-word.call 0 max=0.2 wording
+  all @identity-word, @business-call
 
-rule loss-word.suspect-link 0.07 max=0.5 wording
+rule loss-word.suspect-link 0 max=0.2 wording
   all @loss-word, @suspect-link
-rule loss-word.call 0 max=0.35 wording
-  all @loss-word, @callback
+rule loss-word.call 0 max=0.2 wording
+  all @loss-word, @business-call
 
-rule windfall-word.suspect-link 0.23 max=0.5 wording
+rule windfall-word.suspect-link 0.18 max=0.2 wording
   all @windfall-word, @suspect-link
-rule windfall-word.call 0.18 max=0.35 wording
-  all @windfall-word, @callback
+rule windfall-word.call 0.15 max=0.2 wording
+  all @windfall-word, @business-call
 
-rule withdrawal-word.suspect-link 0.1 max=0.5 wording
+rule withdrawal-word.suspect-link 0.04 max=0.2 wording
   all @withdrawal-word, @suspect-link
-rule withdrawal-word.call 0 max=0.35 wording
-  all @withdrawal-word, @callback
+rule withdrawal-word.call 0 max=0.2 wording
+  all @withdrawal-word, @business-call
 
-rule far-place.suspect-link 0.17 max=0.5 wording
+rule far-place.suspect-link 0.2 max=0.2 wording
   all @far-place, @suspect-link
-rule far-place.call 0.07 max=0.35 wording
-  all @far-place, @callback
+rule far-place.call 0.14 max=0.2 wording
+  all @far-place, @business-call
 
-rule gossip.suspect-link 0.5 max=0.5 wording
+rule gossip.suspect-link 0.2 max=0.2 wording
   all @gossip, @suspect-link

@@ -8,9 +8,29 @@ list spending
   purchase | charge | transaction | txn | used | attempt* | spent | spend | made | declined | approved | card | merchant
   compra | cargo | consumo | tarjeta | transaccion | realiz*
 
+# A neighbour too writes of prizes and locks, but not of money, accounts or firms.
+list business
+  @business-word | @money | @organisation | @account-locked | @claim | @helpdesk | @stock-greeting
+  @arrest-threat | @asks-secret | @official-lure | @gift ..8 @dear-item | @won ..8 @dear-item
+  @won ..8 (draw | giveaway | sorteo) | @bad-address | @cut-off ..8 @pay-demand | @message-waiting
+  <toll-free-phone> | <premium-phone> | <email-sender> | <foreign-sender> | <disguised-word>
+
+when business-link
+  all @open-link, @business | @odd-host | @throwaway-link
+
+when business-call
+  all @callback, @business
+
 # Anything but a plain domain that the text itself names, as a small firm's text does.
 when suspect-link
-  all @odd-host | <shortener> | <unrelated-domain> | <cheap-ending> | <rare-ending> | <weak-name-in-host> | <bait-in-domain>, @open-link
+  all <shortener> | <unrelated-domain> | <cheap-ending> | <rare-ending> | <weak-name-in-host> | <bait-in-domain>
+  all @open-link, @business | @throwaway-link
+
+list suspect-link
+  @odd-link
+
+when throwaway-link
+  all <code-path> | <random-domain> | <digits-in-domain> | <plain-http>, <unrelated-domain>
 
 when odd-link
   all @odd-host, @open-link
@@ -34,14 +54,14 @@ when callback
   none @life-at-stake, @about-care
 
 when open-reply
-  all @asks-answer | @text-me | <email>
+  all @asks-answer | @text-me | <email>, @business | @chat-app
   none @life-at-stake
 
 list suspect-way
-  @suspect-link | @callback
+  @suspect-link | @business-call
 
 list any-way
-  @open-link | @callback
+  @business-link | @business-call
 
 when open-plea
   all @relative

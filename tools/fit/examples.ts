@@ -12,10 +12,10 @@ export interface Example {
 }
 
 /** A hidden real text is worse than a missed scam. */
-const HIDDEN_TEXT_COST = 5
+const HIDDEN_TEXT_COST = 4
 /** A real text says more about the next real one than a model-written text does. */
-const REAL_TEXT_COST = 2
-const REQUIRED_CASE_COST = 10
+const REAL_TEXT_COST = 2.5
+const REQUIRED_CASE_COST = 20
 /** Of the public "scams", about a third are adverts or real notices that someone reported. */
 const PUBLIC_SCAM_DOUBT = 0.15
 

@@ -14,8 +14,8 @@ export interface Weight {
 }
 
 /** How sharply the chance of junk rises around a score of 1.0. */
-const STEEPNESS = 5
-const PULL_TO_PRIOR = 15
+const STEEPNESS = 3
+const PULL_TO_PRIOR = 10
 const STEPS = 400
 const FIRST_STEP_SIZE = 0.03
 /** A lighter rule would only clutter the reasons. */

@@ -18,9 +18,7 @@ function fit(corpus: string, options: Options): void {
   const sources = readRuleSources(RULES)
   const required = readLabelledTexts("texts/cases")
   const rows = [
-    ...readLabelledTexts(corpus).filter(
-      ({ split, masked }) => split === "fit" && !masked
-    ),
+    ...readLabelledTexts(corpus).filter(({ split }) => split === "fit"),
     ...readLabelledTexts("texts/tuning"),
   ]
 

@@ -16,8 +16,6 @@ const labelledTextSchema = z.object({
   cluster: z.string().optional(),
   /** "test" rows are for measuring only. */
   split: z.enum(["fit", "test"]).optional(),
-  /** Its links or numbers were blanked out by whoever collected it. */
-  masked: z.boolean().optional(),
 })
 
 export type LabelledText = z.infer<typeof labelledTextSchema>
