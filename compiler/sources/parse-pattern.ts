@@ -28,10 +28,25 @@ export const TRAITS = new Map(
     .map(([name, trait]) => [name.replace(/\B[A-Z]/g, "-$&").toLowerCase(), trait])
 )
 
+/**
+ * Work is done when the right side of a join turns up. Joining from the right leaves none for
+ * the common word in the middle of "Banco de Chile".
+ */
+function adjacent(terms: Pattern[], place: Place): Pattern {
+  return terms.reduceRight((right, left) => ({
+    type: "after",
+    left,
+    gap: 0,
+    right,
+    place,
+  }))
+}
+
 export function phraseOf(words: string[], place: Place): Pattern {
-  return words
-    .map((text): Pattern => ({ type: "word", text }))
-    .reduce((left, right) => ({ type: "after", left, gap: 0, right, place }))
+  return adjacent(
+    words.map((text) => ({ type: "word", text })),
+    place
+  )
 }
 
 export function parsePattern(source: string, place: Place): Pattern {
@@ -61,9 +76,15 @@ export function parsePattern(source: string, place: Place): Pattern {
   function phrase(): Pattern {
     if (take("!"))
       return { type: "notAfter", left: term(), gap: gap(), right: phrase(), place }
-    let left = term()
-    while (!endsPhrase()) left = { type: "after", left, gap: gap(), right: term(), place }
+    let left = run()
+    while (!endsPhrase()) left = { type: "after", left, gap: gap(), right: run(), place }
     return left
+  }
+
+  function run(): Pattern {
+    const terms = [term()]
+    while (!endsPhrase() && !tokens[at].startsWith("..")) terms.push(term())
+    return adjacent(terms, place)
   }
 
   function gap(): number {
