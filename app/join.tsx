@@ -10,14 +10,17 @@ import { Notice } from "../components/ui/Notice"
 import { ProblemNotice } from "../components/ui/ProblemNotice"
 import { Screen } from "../components/ui/Screen"
 import { useJoinForm } from "../hooks/use-join-form"
+import { usePlan } from "../hooks/use-plan"
 import { useProblemMessage } from "../hooks/use-problem-message"
+import { withoutInvitation } from "../utils/invitation"
 
 export default function JoinScreen() {
   const { t } = useTranslation("family")
   const router = useRouter()
   const form = useJoinForm()
   const { error, faultyField } = form
-  const message = useProblemMessage(error)
+  const problem = useProblemMessage(error)
+  const isHolder = usePlan().data?.role === "holder"
   const codeInput = useRef<TextInput>(null)
   const [scanned, setScanned] = useState<string | null>(null)
 
@@ -32,6 +35,7 @@ export default function JoinScreen() {
 
   return (
     <Screen title={t("join.title")}>
+      {isHolder && <Notice message={t("join.ownPlanFirst")} />}
       <CodeScanner
         onCode={(code) => {
           setScanned(code)
@@ -45,9 +49,10 @@ export default function JoinScreen() {
         label={t("code.title")}
         hint={t("join.codeHint")}
         ref={codeInput}
-        error={faultyField === "code" ? message : null}
+        error={faultyField === "code" ? problem?.message : null}
+        advice={problem?.advice}
         value={form.code}
-        onChangeText={(code) => form.change({ code })}
+        onChangeText={(text) => form.change({ code: withoutInvitation(text) })}
         onSubmitEditing={form.submit}
         autoCapitalize="characters"
         autoComplete="off"
@@ -59,7 +64,7 @@ export default function JoinScreen() {
       <Field
         label={t("join.nickname")}
         hint={t("join.nicknameHint")}
-        error={faultyField === "nickname" ? message : null}
+        error={faultyField === "nickname" ? problem?.message : null}
         value={form.nickname}
         onChangeText={(nickname) => form.change({ nickname })}
         onSubmitEditing={form.submit}

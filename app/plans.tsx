@@ -5,22 +5,25 @@ import { PlanTerm } from "../components/family/PlanTerm"
 import { Benefits } from "../components/plans/Benefits"
 import { FamilyOffer } from "../components/plans/FamilyOffer"
 import { StoreControls } from "../components/plans/StoreControls"
+import { UnsentPurchase } from "../components/plans/UnsentPurchase"
 import { Badge } from "../components/ui/Badge"
 import { Button } from "../components/ui/Button"
 import { Card } from "../components/ui/Card"
+import { Group } from "../components/ui/Group"
 import { Notice } from "../components/ui/Notice"
 import { ProblemNotice } from "../components/ui/ProblemNotice"
 import { Screen } from "../components/ui/Screen"
 import { Text } from "../components/ui/Text"
 import type { ProductId } from "../contract"
 import { useBilling } from "../hooks/use-billing"
-import { usePlan } from "../hooks/use-plan"
+import { useHasUnsentPurchase, usePlan } from "../hooks/use-plan"
 
 export default function PlansScreen() {
   const { t } = useTranslation("family")
   const router = useRouter()
   const state = usePlan().data
   const { products, order, isLocal } = useBilling()
+  const unsent = useHasUnsentPurchase() && !order.isPending
   const isRestore = order.variables === "restore"
   const yours = <Badge label={t("plans.yours")} tone="success" icon={Check} />
 
@@ -37,18 +40,21 @@ export default function PlansScreen() {
         {state?.plan === "family" && yours}
         {state?.plan === "family" && <PlanTerm state={state} />}
         <Text color="muted">{t("plans.everythingInFree")}</Text>
-        <Benefits plan="family" />
-        {state?.role === "member" && <Notice message={t("plans.sharedWithYou")} />}
-        {state?.role !== "member" && products.data && (
-          <FamilyOffer
-            products={products.data}
-            paidPeriod={state?.role && !state.inGrace ? state.period : null}
-            busy={order.isPending && !isRestore}
-            error={isRestore ? null : order.error}
-            onBuy={place}
-          />
-        )}
-        <ProblemNotice error={products.error} />
+        <Group gap="lg">
+          <Benefits plan="family" />
+          {state?.role === "member" && <Notice message={t("plans.sharedWithYou")} />}
+          {unsent && <UnsentPurchase />}
+          {state?.role !== "member" && !unsent && products.data && (
+            <FamilyOffer
+              products={products.data}
+              paidPeriod={state?.role && !state.inGrace ? state.period : null}
+              busy={order.isPending && !isRestore}
+              error={isRestore ? null : order.error}
+              onBuy={place}
+            />
+          )}
+          <ProblemNotice error={products.error} />
+        </Group>
       </Card>
 
       <Card title={t("plan.free")}>

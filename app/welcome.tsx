@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router"
+import { Redirect, useRouter } from "expo-router"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { GuideButton } from "../components/home/GuideButton"
@@ -22,7 +22,8 @@ export default function WelcomeScreen() {
   const { t } = useTranslation()
   const router = useRouter()
   const save = useSaveSettings()
-  const { region } = useSettings()
+  const { region, onboardingDone } = useSettings()
+  const [seenBefore] = useState(onboardingDone)
   const [pages] = useState(
     () => ["language", ...(region ? [] : ["region"]), ...PANELS] as Page[]
   )
@@ -31,6 +32,7 @@ export default function WelcomeScreen() {
   const next = () => setIndex(index + 1)
   const back = <BackButton onPress={() => setIndex(index - 1)} />
 
+  if (seenBefore) return <Redirect href="/" />
   if (page === "language") return <LanguagePage onContinue={next} />
   if (page === "region") {
     return (

@@ -1,3 +1,4 @@
+import { GUIDE_STEPS } from "../utils/guide-steps"
 import { flow } from "./harness/flow"
 import { row } from "./tour"
 
@@ -63,5 +64,11 @@ flow("a contact can be called from the guide", async ({ readyPhone }) => {
 
   await phone.tap(row("Emergency Guide"))
   await phone.tap("Who to call")
+  expect(await phone.call(/^Call My son/)).toBe("+12125550123")
+
+  await phone.tap("Back")
+  const reach = GUIDE_STEPS.findIndex(({ id }) => id === "reach")
+  for (let step = 0; step < reach; step++) await phone.tap("Next")
+  await phone.sees("Call or text your relative.")
   expect(await phone.call(/^Call My son/)).toBe("+12125550123")
 })

@@ -56,6 +56,7 @@ flow(
     await openJoin(sixth)
     await typeCode(sixth, code, "Late")
     await sixth.sees("Plan full.")
+    await sixth.sees(/^Ask your relative to remove/)
     await sixth.open()
     await sixth.sees("Free plan")
   },
@@ -95,6 +96,7 @@ flow(
     await typeCode(phone, second, "Mom")
     await phone.sees("Protected")
     await openJoin(holder)
+    await holder.sees(/^You have a plan of your own/)
     await typeCode(holder, second, "Me")
     await holder.sees(/^This is your own code/)
   }
@@ -125,8 +127,9 @@ flow(
     const second = await shownCode(holder)
     await holder.tap("Send code")
     await holder.sees(/^Copied/)
-    expect(await holder.page.evaluate("navigator.clipboard.readText()")).toContain(second)
-    await typeCode(member, second, "Mom")
+    const invitation = await holder.page.evaluate(() => navigator.clipboard.readText())
+    expect(invitation).toContain(second)
+    await typeCode(member, invitation, "Mom")
     await holder.sees("1 of 5 places in use")
 
     await member.tap("Family")

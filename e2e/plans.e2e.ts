@@ -86,6 +86,25 @@ flow(
   }
 )
 
+flow(
+  "a purchase that the server missed is not offered again after a reload",
+  async ({ readyPhone }) => {
+    const phone = await readyPhone()
+    await openPlans(phone)
+    await phone.page.route("**/entitlement/*", (route) => route.abort())
+    await phone.tap("Buy yearly plan")
+    await phone.sees(/^Your purchase is saved/)
+
+    for (const path of ["/plans", "/family"]) {
+      await phone.open(path)
+      await phone.sees(/^Your purchase is saved/)
+      expect(await phone.words()).not.toMatch(/Buy yearly plan|See plans/)
+    }
+    await phone.page.unrouteAll()
+    await phone.sees("Create share code")
+  }
+)
+
 flow("restoring on a new phone gives back the same family", async ({ readyPhone }) => {
   const permissions = ["clipboard-read", "clipboard-write"]
   const old = await readyPhone({ permissions })

@@ -18,7 +18,7 @@ flow("settings, set-up and contacts survive a reload", async ({ readyPhone }) =>
   await phone.tap("Español")
   await phone.sees("Idioma")
 
-  await phone.open()
+  await phone.open("/welcome")
   await phone.sees("Protección activa")
   await phone.tap(row("Guía de emergencia"))
   await phone.sees("Llamar al 999")

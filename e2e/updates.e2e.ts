@@ -82,7 +82,7 @@ flow(
     )
     await phone.open()
     await phone.onboard()
-    await phone.sees(/update this app in the App Store/)
+    await phone.sees(/Update this app in the App Store/)
   }
 )
 

@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query"
 import { refreshEntitlement } from "../services/plan/entitlement"
 import { readPlanState } from "../services/plan/plan-state"
+import { hasUnsentPurchase } from "../services/plan/purchase-record"
 import { queryClient } from "./query-client"
 
 interface Options {
@@ -16,6 +17,11 @@ export const usePlan = (options?: Options) =>
   )
 
 export const useHasFamily = () => usePlan().data?.plan === "family"
+
+/** The store has been paid, and our server has yet to hear of it. */
+export const useHasUnsentPurchase = () =>
+  useQuery({ queryKey: ["stored", "purchase"], queryFn: hasUnsentPurchase }, queryClient)
+    .data === true
 
 /** Asks the server for the plan. */
 export const usePlanRefresh = (options?: Options & { refetchOnMount?: boolean }) =>

@@ -11,3 +11,15 @@ it.each([
   expect(steps.approach.map(({ id }) => id).join(" ")).toBe(way)
   expect(steps.folder).toBe(folder)
 })
+
+it.each([
+  [17, "settings phone blocking labelCalls"],
+  [18, "settings apps phone blocking labelCalls"],
+  [26, "settings apps phone blocking labelCalls"],
+])("on iOS %d turns on call labels through %s", (version, way) => {
+  expect(
+    iosSteps(version)
+      .callLabels.map(({ id }) => id)
+      .join(" ")
+  ).toBe(way)
+})

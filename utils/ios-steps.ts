@@ -23,6 +23,8 @@ export interface IosSteps {
   folder: "junk" | "spam"
   filtersButton: "filtersLeft" | "filtersRight"
   restore: "read" | "move"
+  /** The way to the switch for call labels. */
+  callLabels: SetupStep[]
 }
 
 const tap = (id: SetupStep["id"] & IosLabel): SetupStep => ({
@@ -34,6 +36,12 @@ const turnOn = (id: SetupStep["id"], heading: IosLabel, rows: IosLabel[]): Setup
   id,
   picture: { heading, rows, control: "switch" },
 })
+
+const IN_PHONE_SETTINGS: SetupStep[] = [
+  tap("phone"),
+  tap("blocking"),
+  turnOn("labelCalls", "blocking", ["app"]),
+]
 
 const IOS_16: IosSteps = {
   approach: [
@@ -49,11 +57,13 @@ const IOS_16: IosSteps = {
   folder: "junk",
   filtersButton: "filtersLeft",
   restore: "read",
+  callLabels: [{ id: "settings" }, ...IN_PHONE_SETTINGS],
 }
 
 const IOS_18: IosSteps = {
   ...IOS_16,
   approach: [{ id: "settings" }, tap("apps"), ...IOS_16.approach.slice(1)],
+  callLabels: [{ id: "settings" }, tap("apps"), ...IN_PHONE_SETTINGS],
 }
 
 const IOS_26: IosSteps = {
@@ -72,6 +82,7 @@ const IOS_26: IosSteps = {
   folder: "spam",
   filtersButton: "filtersRight",
   restore: "move",
+  callLabels: IOS_18.callLabels,
 }
 
 /** A version that we have not seen gets the newest steps that we know. */

@@ -1,34 +1,23 @@
 import { useTranslation } from "react-i18next"
-import { StyleSheet, View } from "react-native"
-import { RADIUS, SPACE } from "../../constants/tokens"
 import type { Alert } from "../../hooks/use-alerts"
-import { useColors } from "../../hooks/use-colors"
 import { Card } from "../ui/Card"
+import { Group } from "../ui/Group"
+import { MessageBubble } from "../ui/MessageBubble"
 import { Text } from "../ui/Text"
 import { AlertTitle } from "./AlertTitle"
 
 export function AlertCard({ alert }: { alert: Alert }) {
   const { t } = useTranslation("family")
-  const colors = useColors()
   return (
     <Card>
       <AlertTitle alert={alert} variant="heading" />
       <Text>{alert.body}</Text>
-      <View style={[styles.bubble, { backgroundColor: colors.sunken }]}>
+      <Group gap="xs">
         <Text variant="tag" color="warning">
           {t("alerts.example")}
         </Text>
-        <Text>{alert.example}</Text>
-      </View>
+        <MessageBubble pieces={[{ text: alert.example, marked: false }]} />
+      </Group>
     </Card>
   )
 }
-
-const styles = StyleSheet.create({
-  bubble: {
-    gap: SPACE.xs,
-    padding: SPACE.md,
-    borderRadius: RADIUS.card,
-    borderBottomLeftRadius: SPACE.xs,
-  },
-})

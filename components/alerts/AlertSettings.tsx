@@ -10,7 +10,7 @@ import { ProblemNotice } from "../ui/ProblemNotice"
 import { SwitchRow } from "../ui/SwitchRow"
 
 export function AlertSettings() {
-  const { t } = useTranslation("family")
+  const { t } = useTranslation(["family", "translation"])
   const { on, refused, set, error, openSettings } = useAlertNotifications()
   const hasFamily = useHasFamily()
   return (
@@ -24,7 +24,11 @@ export function AlertSettings() {
       {on && IS_PREVIEW && <Notice message={t("alerts.notInPreview")} />}
       {refused && <Notice tone="warning" message={t("alerts.refused")} />}
       {refused && !IS_PREVIEW && (
-        <Button variant="secondary" label={t("openSettings")} onPress={openSettings} />
+        <Button
+          variant="secondary"
+          label={t("translation:setup.openSettings")}
+          onPress={openSettings}
+        />
       )}
       <ProblemNotice error={error} />
     </Card>

@@ -1,20 +1,22 @@
 import { useTranslation } from "react-i18next"
 import { IS_PREVIEW } from "../../constants/preview"
-import { useCallLabelSteps, useOpenCallSettings } from "../../hooks/use-call-labels"
+import { useOpenCallSettings } from "../../hooks/use-call-labels"
+import { useIosSteps } from "../../hooks/use-setup"
+import { SettingsStep } from "../setup/SettingsStep"
 import { Button } from "../ui/Button"
-import { Card } from "../ui/Card"
-import { NumberedStep } from "../ui/NumberedStep"
+import { Text } from "../ui/Text"
 
 export function CallLabelSteps() {
-  const { t } = useTranslation("family")
-  const steps = useCallLabelSteps()
+  const { t } = useTranslation(["translation", "family"])
+  const { steps } = useIosSteps()
   const open = useOpenCallSettings()
   return (
-    <Card title={t("calls.steps.title")}>
-      {steps.map((step, index) => (
-        <NumberedStep key={step} number={index + 1} text={step} />
+    <>
+      <Text variant="heading">{t("family:calls.howTo")}</Text>
+      {steps.callLabels.map((step, index) => (
+        <SettingsStep key={step.id} number={index + 1} step={step} />
       ))}
-      {!IS_PREVIEW && <Button label={t("openSettings")} onPress={open.mutate} />}
-    </Card>
+      {!IS_PREVIEW && <Button label={t("setup.openSettings")} onPress={open.mutate} />}
+    </>
   )
 }

@@ -9,10 +9,10 @@ import { Bullet } from "../ui/Bullet"
 import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
 import { Group } from "../ui/Group"
+import { MessageBubble } from "../ui/MessageBubble"
 import { Screen } from "../ui/Screen"
 import { Text } from "../ui/Text"
 import { CutNotice } from "./CutNotice"
-import { MessageBubble } from "./MessageBubble"
 import { NextSteps } from "./NextSteps"
 
 // No green and no tick, which would say "safe" without the word.

@@ -1,6 +1,8 @@
 import { useRouter } from "expo-router"
 import { useTranslation } from "react-i18next"
+import { useHasUnsentPurchase } from "../../hooks/use-plan"
 import { Benefits } from "../plans/Benefits"
+import { UnsentPurchase } from "../plans/UnsentPurchase"
 import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
 import { Group } from "../ui/Group"
@@ -10,6 +12,7 @@ import { FamilyLink } from "./FamilyLink"
 export function FamilyPitch() {
   const { t } = useTranslation("family")
   const router = useRouter()
+  if (useHasUnsentPurchase()) return <UnsentPurchase />
   return (
     <>
       <FamilyLink to="join" />

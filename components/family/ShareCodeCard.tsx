@@ -78,6 +78,7 @@ function SendCode({ code }: { code: string }) {
         onPress={() => share.mutate(t("code.invitation", { code }))}
       />
       {share.data === "copied" && <Notice tone="success" message={t("code.copied")} />}
+      {share.isError && <Notice tone="danger" message={t("code.notSent")} />}
     </>
   )
 }

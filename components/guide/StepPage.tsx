@@ -23,6 +23,7 @@ import { useColors } from "../../hooks/use-colors"
 import { useLayout } from "../../hooks/use-layout"
 import { useSettings } from "../../hooks/use-settings"
 import type { GuideStep } from "../../utils/guide-steps"
+import { TrustedCalls } from "../contacts/TrustedCalls"
 import { Badge } from "../ui/Badge"
 import { Group } from "../ui/Group"
 import { Icon } from "../ui/Icon"
@@ -79,6 +80,7 @@ export function StepPage({ step }: { step: GuideStep }) {
         <Text variant="title">{headline}</Text>
         <Text variant="guide">{detail}</Text>
       </Group>
+      {(step.id === "reach" || step.id === "others") && <TrustedCalls />}
       {step.id === "now" && <CallList />}
     </Group>
   )

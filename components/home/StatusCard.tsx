@@ -9,10 +9,11 @@ import { useFilterState } from "../../hooks/use-setup"
 import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
 import { Text } from "../ui/Text"
+import { RuleVersion } from "../updates/RuleVersion"
 import { UpdateRulesButton } from "../updates/UpdateRulesButton"
 
 export function StatusCard() {
-  const { t } = useTranslation()
+  const { t } = useTranslation(["translation", "family"])
   const router = useRouter()
   const formatDate = useFormatDate()
   const filter = useFilterState()
@@ -22,11 +23,9 @@ export function StatusCard() {
   const ruleFacts = rules && (
     <>
       {rules.state === "needs-app-update" && (
-        <Text variant="label">{t("home.needsAppUpdate")}</Text>
+        <Text variant="label">{t("family:problems.needsAppUpdate")}</Text>
       )}
-      <Text variant="small" color="muted">
-        {t("home.rules", { version: rules.version, date: formatDate(rules.updatedAt) })}
-      </Text>
+      <RuleVersion {...rules} />
     </>
   )
 

@@ -4,6 +4,7 @@ import type { Period, ProductId } from "../../contract"
 import type { Product } from "../../types/billing"
 import { Button } from "../ui/Button"
 import { Choice } from "../ui/Choice"
+import { Group } from "../ui/Group"
 import { ProblemNotice } from "../ui/ProblemNotice"
 import { Text } from "../ui/Text"
 
@@ -24,7 +25,7 @@ export function FamilyOffer({ products, paidPeriod, busy, error, onBuy }: Props)
   const { price } = product
 
   return (
-    <>
+    <Group>
       <Choice
         label={t("plans.howOften")}
         value={product.period}
@@ -46,6 +47,6 @@ export function FamilyOffer({ products, paidPeriod, busy, error, onBuy }: Props)
       <Text variant="small" color="muted">
         {t(`plans.${product.period}.renewal`, { price })} {t("plans.howToCancel")}
       </Text>
-    </>
+    </Group>
   )
 }

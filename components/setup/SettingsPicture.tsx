@@ -1,7 +1,7 @@
 import Check from "lucide-react-native/icons/check"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { StyleSheet, View } from "react-native"
-import { RADIUS, SPACE, TYPE } from "../../constants/tokens"
+import { IOS_SWITCH, RADIUS, SPACE, TYPE } from "../../constants/tokens"
 import { useColors } from "../../hooks/use-colors"
 import { useIosSteps } from "../../hooks/use-setup"
 import type { IosPicture } from "../../utils/ios-steps"
@@ -41,8 +41,8 @@ export function SettingsPicture({ picture }: { picture: IosPicture }) {
           {control === "arrow" && <Icon icon={ChevronRight} color="muted" size="small" />}
           {control === "tick" && <Icon icon={Check} />}
           {control === "switch" && (
-            <View style={[styles.track, { backgroundColor: colors.success }]}>
-              <View style={[styles.thumb, { backgroundColor: colors.onFill }]} />
+            <View style={styles.track}>
+              <View style={styles.thumb} />
             </View>
           )}
         </View>
@@ -62,6 +62,17 @@ const styles = StyleSheet.create({
     padding: SPACE.md,
     borderRadius: SPACE.sm,
   },
-  track: { width: 44, padding: 2, alignItems: "flex-end", borderRadius: RADIUS.round },
-  thumb: { width: 22, height: 22, borderRadius: RADIUS.round },
+  track: {
+    width: 44,
+    padding: 2,
+    alignItems: "flex-end",
+    borderRadius: RADIUS.round,
+    backgroundColor: IOS_SWITCH.track,
+  },
+  thumb: {
+    width: 22,
+    height: 22,
+    borderRadius: RADIUS.round,
+    backgroundColor: IOS_SWITCH.thumb,
+  },
 })

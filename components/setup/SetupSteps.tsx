@@ -5,14 +5,13 @@ import { useIosSteps, useSetupActions } from "../../hooks/use-setup"
 import { Button } from "../ui/Button"
 import { Group } from "../ui/Group"
 import { Notice } from "../ui/Notice"
-import { NumberedStep } from "../ui/NumberedStep"
 import { Text } from "../ui/Text"
 import { PreviewVersionCard } from "./PreviewVersionCard"
-import { SettingsPicture } from "./SettingsPicture"
+import { SettingsStep } from "./SettingsStep"
 
 export function SetupSteps() {
   const { t } = useTranslation()
-  const { steps, labels } = useIosSteps()
+  const { steps } = useIosSteps()
   const { openSystemSettings } = useSetupActions()
   return (
     <>
@@ -20,9 +19,7 @@ export function SetupSteps() {
       {[...steps.approach, steps.pick].map((step, index) => (
         <Group key={step.id} gap="lg">
           {step === steps.pick && <Notice message={t("setup.promptWarning")} />}
-          <NumberedStep number={index + 1} text={t(`setup.steps.${step.id}`, labels)}>
-            {step.picture && <SettingsPicture picture={step.picture} />}
-          </NumberedStep>
+          <SettingsStep number={index + 1} step={step} />
         </Group>
       ))}
       <Text variant="small" color="muted">

@@ -54,7 +54,7 @@ it("goes from the first launch to Protected, with this iOS version's steps", asy
 
 it.each([
   ["outdated", "Rules outdated"],
-  ["needs-app-update", /update this app in the App Store/],
+  ["needs-app-update", /Update this app in the App Store/],
 ])("says so on Home when the rules are %s", async (state, words) => {
   mockRules.state = state
   await launch("/setup")

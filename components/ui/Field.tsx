@@ -10,10 +10,12 @@ interface Props extends Omit<TextInputProps, "onFocus" | "onBlur"> {
   label: string
   hint?: string
   error?: string | null
+  /** What to do about the error, where its own words do not say. */
+  advice?: string
   ref?: Ref<TextInput>
 }
 
-export function Field({ label, hint, error, style, ...props }: Props) {
+export function Field({ label, hint, error, advice, style, ...props }: Props) {
   const colors = useColors()
   const { fontFamily, fontSize } = useTextStyle("body")
   const [focused, setFocused] = useState(false)
@@ -42,7 +44,7 @@ export function Field({ label, hint, error, style, ...props }: Props) {
         ]}
         {...props}
       />
-      {error ? <Notice tone="danger" message={error} /> : null}
+      {error ? <Notice tone="danger" message={error} advice={advice} /> : null}
     </View>
   )
 }

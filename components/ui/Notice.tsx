@@ -18,21 +18,24 @@ const ICONS = {
 
 interface Props {
   message: string
+  /** What to do about it. */
+  advice?: string
   /** "accent" is a standing note. The others report an outcome, which VoiceOver reads. */
   tone?: Tone
 }
 
-export function Notice({ message, tone = "accent" }: Props) {
+export function Notice({ message, advice, tone = "accent" }: Props) {
   const colors = useColors()
   const isOutcome = tone !== "accent"
-  useAnnouncement(isOutcome ? message : null)
+  useAnnouncement(isOutcome ? [message, advice].join(" ") : null)
   return (
     <View
       role={isOutcome ? "alert" : undefined}
       style={[styles.notice, { backgroundColor: colors[`${tone}Soft`] }]}
     >
       <IconRow icon={ICONS[tone]} color={tone}>
-        <Text>{message}</Text>
+        <Text variant={advice ? "label" : "body"}>{message}</Text>
+        {advice && <Text>{advice}</Text>}
       </IconRow>
     </View>
   )

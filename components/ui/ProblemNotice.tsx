@@ -14,8 +14,8 @@ const MILD: ProblemKind[] = [
 ]
 
 export function ProblemNotice({ error }: { error: Error | null }) {
-  const message = useProblemMessage(error)
-  if (!message) return null
+  const words = useProblemMessage(error)
+  if (!words) return null
   const isMild = MILD.includes(problemKind(error))
-  return <Notice tone={isMild ? "warning" : "danger"} message={message} />
+  return <Notice tone={isMild ? "warning" : "danger"} {...words} />
 }

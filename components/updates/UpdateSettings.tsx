@@ -1,6 +1,5 @@
 import ShieldCheck from "lucide-react-native/icons/shield-check"
 import { useTranslation } from "react-i18next"
-import { useFormatDate } from "../../hooks/use-format-date"
 import { usePlan } from "../../hooks/use-plan"
 import { useStoredRules } from "../../hooks/use-rule-status"
 import { useSaveSettings, useSettings } from "../../hooks/use-settings"
@@ -8,11 +7,11 @@ import { Card } from "../ui/Card"
 import { SaveFailure } from "../ui/SaveFailure"
 import { SwitchRow } from "../ui/SwitchRow"
 import { Text } from "../ui/Text"
+import { RuleVersion } from "./RuleVersion"
 import { UpdateRulesButton } from "./UpdateRulesButton"
 
 export function UpdateSettings() {
   const { t } = useTranslation("family")
-  const formatDate = useFormatDate()
   const plan = usePlan().data?.plan ?? "free"
   const rules = useStoredRules()
   const { wifiOnly } = useSettings()
@@ -20,14 +19,7 @@ export function UpdateSettings() {
   return (
     <Card title={t("updates.title")} icon={ShieldCheck}>
       <Text>{t(`updates.schedule.${plan}`)}</Text>
-      {rules && (
-        <Text variant="small" color="muted">
-          {t("updates.version", {
-            version: rules.version,
-            date: formatDate(rules.updatedAt),
-          })}
-        </Text>
-      )}
+      {rules && <RuleVersion {...rules} />}
       <SwitchRow
         label={t("updates.wifiOnly")}
         hint={t("updates.wifiOnlyHint")}

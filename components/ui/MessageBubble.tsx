@@ -2,7 +2,7 @@ import { Text as NativeText, StyleSheet, View } from "react-native"
 import { FONT, RADIUS, SPACE } from "../../constants/tokens"
 import { useColors } from "../../hooks/use-colors"
 import type { Explanation } from "../../utils/explain-verdict"
-import { Text } from "../ui/Text"
+import { Text } from "./Text"
 
 /** Plain text: nothing in it can be tapped, so no link or number can be opened from here. */
 export function MessageBubble({ pieces }: Pick<Explanation, "pieces">) {

@@ -1,0 +1,13 @@
+import { useTranslation } from "react-i18next"
+import { usePlanRefresh } from "../../hooks/use-plan"
+import { Notice } from "../ui/Notice"
+
+/** A server that comes back raises no event on the phone, so this keeps asking. */
+const RETRY_MS = 15_000
+
+/** Stands in the place of every offer to buy, so that nobody pays twice. */
+export function UnsentPurchase() {
+  const { t } = useTranslation("family")
+  usePlanRefresh({ refetchInterval: RETRY_MS })
+  return <Notice tone="warning" message={t("problems.purchaseKept")} />
+}

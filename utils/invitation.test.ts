@@ -1,0 +1,12 @@
+import en from "../locales/en/family.json"
+import es from "../locales/es/family.json"
+import { withoutInvitation } from "./invitation"
+
+it.each([en, es])("finds the code in a pasted invitation", ({ code }) => {
+  const invitation = code.invitation.replace("{{code}}", "ABCD2345")
+  expect(withoutInvitation(`${invitation}\n`)).toBe("ABCD2345")
+})
+
+it.each(["", "ABCD 23", "abcd-2345", "see my messages"])("leaves %j as typed", (text) => {
+  expect(withoutInvitation(text)).toBe(text)
+})

@@ -1,0 +1,9 @@
+import { shareCodeSchema } from "../contract"
+
+/**
+ * The code that an invitation ends with, or else the text as it is. Messages copies only
+ * a whole bubble, so the whole invitation is what gets pasted into the code's field.
+ */
+export function withoutInvitation(text: string): string {
+  return shareCodeSchema.safeParse(text.trim().split(/\s/).at(-1)).data ?? text
+}
