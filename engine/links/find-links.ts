@@ -40,6 +40,9 @@ const IS_PATH_CHAR = charSet(LETTERS + DIGITS + "-_.+:%~=&!$@/\\?#;*")
 const STARTS_PATH = charSet("/\\?#")
 const IS_SLASH = charSet("/\\")
 const IS_CLOSING = charSet(".:;!?*")
+/** In the path of a search site, each is followed by the host that the link really opens. */
+const ENCODED_SLASHES = "%2f%2f"
+const AMP_PROXY = "/amp/s/"
 
 export function findLinks(tables: Tables): Link[] {
   const links: Link[] = []
@@ -173,6 +176,11 @@ function endOfPath(start: number): number {
       end = startOfRun(end, IS_LETTER, start)
       break
     }
+    if (chars[end] === Char.Percent && readsAs(end, ENCODED_SLASHES)) {
+      return end + ENCODED_SLASHES.length
+    }
+    if (chars[end] === Char.Slash && readsAs(end, AMP_PROXY))
+      return end + AMP_PROXY.length
     end++
   }
   return startOfRun(end, IS_CLOSING, start)

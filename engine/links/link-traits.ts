@@ -40,11 +40,16 @@ export function noteLink(tables: Tables, signals: Signals, link: Link): void {
   if (link.end > link.pathStart + 1) notePath(tables, signals, link)
 }
 
-function noteEnding(signals: Signals, { ending, nameEnd, end }: Host): void {
+function isDotCom({ nameEnd, end }: Host): boolean {
+  return end === nameEnd + 4 && readsAs(nameEnd, ".com")
+}
+
+function noteEnding(signals: Signals, host: Host): void {
+  const { ending } = host
   if ((ending & Fact.RiskyEnding) !== 0) signals.note(Trait.RiskyEnding)
   else if ((ending & Fact.CheapEnding) !== 0) signals.note(Trait.CheapEnding)
   else if ((ending & Fact.UsualEnding) === 0) signals.note(Trait.RareEnding)
-  else if (end === nameEnd + 4 && readsAs(nameEnd, ".com")) signals.note(Trait.DotCom)
+  else if (isDotCom(host)) signals.note(Trait.DotCom)
 }
 
 /** "SHOP.COM", the way that a bank's notice prints a merchant. */
@@ -68,7 +73,12 @@ function noteHostWords(tables: Tables, signals: Signals, host: Host): void {
   const { kinds: inName, baits, isOneWord } = linkWords
 
   // A real organisation often owns its bare name under more endings than the table has.
-  const isBareName = isOneWord && (inName & (LinkWord.Name | LinkWord.WeakName)) !== 0
+  // Its .com is in the table, so "netfIix.com" is not one of them, nor is a name with a digit.
+  const isBareName =
+    isOneWord &&
+    (inName & (LinkWord.Name | LinkWord.WeakName)) !== 0 &&
+    !isDotCom(host) &&
+    endOfRun(host.nameStart, IS_LETTER) === host.nameEnd
   if (isBareName) signals.note(Trait.NameAsDomain)
   const kinds = isBareName ? inSubdomain : inSubdomain | inName
   if ((kinds & LinkWord.Name) !== 0) signals.note(Trait.NameInHost)

@@ -8,6 +8,7 @@ test.each([
   "1-800-555-0142",
   "+1 877 555 0166",
   "800.555.0142",
+  "800/555/0142",
   "8005550142",
   "555-0142",
   "8 0 0 5 5 5 0 1 9 1",
@@ -30,6 +31,7 @@ test.each([
 test.each([
   ["call 2125550142", "2125550142"],
   ["llame al 912555012", "912555012"],
+  ["call five five five zero one four two", "five five five zero one four two"],
   ["Call8005550142now", "8005550142"],
   ["call 800-555-0142 24/7", "800-555-0142"],
 ])("finds the number in %j", (text, number) => {

@@ -145,6 +145,9 @@ function readGroup(start: number): number {
 function endOfSeparator(start: number): number {
   // A full stop with a space after it ends the sentence, and the number.
   if (chars[start] === Char.Dot && chars[start + 1] <= Char.Space) return start
+  // Not the stroke of a date or of "24/7", but that of "800/555/0142".
+  if (chars[start] === Char.Slash && (number.sizes === 3 || number.sizes === 33))
+    return start + 1
   let end = start
   while (IS_SEPARATOR[chars[end]] === 1 && end - start < LONGEST_SEPARATOR) end++
   return end

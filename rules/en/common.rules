@@ -50,6 +50,7 @@ list asks-answer
   let me know | get back to | interested
   (may | can | shall) i ..1 (share | send | tell) | (text | send) (yes | info | 1 | start) | (can | could | would) you
   (txt | text | send) ..3 to ..1 <digits> | (say | text | send) (yes | ok | claim) | write back
+  msg back | (text | answer | send) (interested | ready | yes) | want to (try | learn) | are you interested | tell me | text only | just text
 
 list reopen-trick
   (reply | respond | send | type | text) ..2 (y | 1 | yes | ok | a) ..12 ((reopen* | re open | exit) ..2 (message | sms | text | it | link) | activat* link)
@@ -62,6 +63,8 @@ list asks-secret
   have ..6 (!(insurance | id | member) (card | ssn | pin)) ..3 (ready | hand | handy) | with ..2 (ssn | pin | password | card number* | (bank | debit) (card | details | info))
   code ..4 (sent | went) ..8 (send | read | forward | text) (it | that | me) | send ..2 name ..4 (address | age | bank | occupation)
   enter ..3 (ssn | card number | 16 digit*) | need your (ssn | pin | card number)
+  (call | ring) ..8 with ..3 (!@never ..6 @sure-secret) | code ..8 (text | send | forward) it (back | to me) | share the otp
+  (sent | went) ..6 code ..10 (forward | send | tell | text) (it | me)
 
 list secret
   (your | the | and | card) ..1 pin | cvv | ssn | password | passcode | (social security | card | routing | medicare | insurance | beneficiary) number
@@ -69,6 +72,7 @@ list secret
   (seed | recovery | secret) phrase | 16 digit | (digit | digits) (code | number) | routing | (12 | 24) word | code ..2 (sent | received | receive | get | got)
   (photo | picture | pic) of ..5 (card | id | license | licence | passport) | (online | banking) (username | user name | login)
   (medicare | fsa) id | memorable information | (bank | checking) account number | 16 digits | security code
+  @sure-secret | security number
 
 list odd-payment
   (pay* | buy | purchase | send | need | grab | accept*) ..4 @untraceable-money | (by | with | via | in | using) ..1 @untraceable-money
@@ -76,6 +80,7 @@ list odd-payment
   pay* ..2 (by | with | via | through) (zelle | cash app | cashapp | wire) | (safe | secure | holding) (account | wallet)
   cashiers check | courier ..3 collect
   (protected | secure | safe | government) (account | vault | locker) | (move | transfer) your (funds | money | savings | assets) | anydesk | teamviewer | barcode ..4 cash
+  (buy | pick up | get me) ..4 (gift | itunes | apple | ebay | steam) cards | zelle ..3 to yourself | barcode ..3 payment | bitcoin (atm | kiosk | machine)
 
 list secrecy
   (dont | not) (tell | mention | discuss) ..3 (anyone | anybody | mom | mum | dad | family | staff | bank)
@@ -90,3 +95,7 @@ list never
 
 list untraceable-money
   gift (card | cards) | giftcard* | bitcoin | btc | usdt | crypto | moneypak | moneygram | western union | prepaid card* | green dot
+
+list sure-secret
+  password | cvv | ssn | social security number | maiden name | memorable (word | information) | sort code | routing | (ni | ss) (number | card)
+  (seed | recovery | wallet) phrase | (12 | 24) word | (16 | 3 | 6 | six) digit* | otp | front and back

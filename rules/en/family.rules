@@ -2,6 +2,7 @@
 
 list kin
   mum | mom | mam | mummy | mommy | mama | mother | dad | daddy | papa | father | grandma | grandpa | granny | gran | nan | nana | nanny | grandad | granddad | grandmother | grandfather | auntie | aunt | uncle
+  mam | mums | nanna
 
 list relative
   <start> ..2 @kin | @kin (its | im | i | my | this | please | can)
@@ -13,9 +14,11 @@ list phone-lost
   (broke* | smashed | lost | dropped | damaged | cracked) ..2 (phone | mobile | cell | iphone)
   (friends | mates | borrowed | colleagues | someone elses | spare | old) (phone | mobile) | on a friends
   old one ..2 (dead | broke* | gone | lost) | smashed my screen
+  phone ..3 (loo | toilet) | sim got blocked | lost their phone
 
 list new-number
   (new | temporary | temp | other | different) (number | no | num | phone) | changed ..2 (number | phone | provider*) | (save | delete) ..2 (number | old one)
+  this is (my number | me) (for now | now) | delete the old one
 
 list asks-money
   (pay | paying | settle | cover) ..3 (bill | bills | invoice | rent | something | it for me | fine | fee) | (help | need) ..4 (payment | payments | bill | money | cash | <amount>)
@@ -23,9 +26,11 @@ list asks-money
   pay ..2 back | (cant | cannot | unable to | locked out) ..4 (bank* | account) | bail
   make a ..1 (payment | transfer) | (bank | banking) app | (bill | bills | invoice) to pay
   (could | can) you (cover | pay | send | transfer) | need ..3 <digits> for | (rent | bill | rents) ..1 due
+  (bill | bills | invoice* | payment) ..3 (due | overdue | has to go) | (need | pay) ..1 (<amount> wired | someone) | how much can you send | revolut me
 
 list asks-favour
   (need | do me | ask | have) ..2 (favor | favour) | need ..1 help | can you help | its (urgent | important)
+  need a hand | (an | bit of an) emergency | help me with something
 
 list text-me
   (text | txt | message | msg | whatsapp | contact | reach) ..2 (me | back | this number | new number) | (send | drop) me ..2 (message | text | whatsapp)

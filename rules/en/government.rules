@@ -15,9 +15,10 @@ list arrest-threat
   money laundering | (criminal | federal) (charge* | investigation | case | complaint | activity) | (tax | identity) (fraud | evasion)
   (missed | failed | failure) ..4 (jury | appear) | (lawsuit | case | complaint | charges) ..4 (against you | your name | filed)
   (drugs | narcotics | contraband | illegal) ..5 (name | parcel | package) | removal (proceedings | order)
+  (missing | missed) jury | (found | linked | used) ..4 (narcotics | crime) | removed from ..1 (uk | country) | issue ..1 warrant
 
 list papers-at-risk
-  (social security | ssn | national insurance | medicare | medicaid | benefits | pension | (work | student | tourist) visa | visa status | green card | immigration | ebt | snap | coverage) ..7 (suspend* | suspension | cancel* | terminat* | revok* | compromis* | frozen | blocked | locked | lapse | stopped | deactivat* | misused | on hold | flagged)
+  (social security | ssn | national insurance | social insurance | evisa | medicare | medicaid | benefits | pension | (work | student | tourist) visa | visa status | green card | immigration | ebt | snap | coverage) ..7 (suspend* | suspension | cancel* | terminat* | revok* | compromis* | frozen | blocked | locked | lapse | stopped | deactivat* | misused | on hold | flagged)
   (new | replacement | updated | plastic | chip) ..1 (medicare | social security | nhs | health) card
 
 list health-bait

@@ -35,35 +35,41 @@ list money-waiting
   (sent | send) you ..2 (money | <amount> | payment) | (received | credited) ..3 (btc | bitcoin | usdt | eth)
   (money | funds | cash) ..3 owed to you | <amount> ..2 (ready | waiting | available) ..2 (deposit | you | claim) | incoming (transfer | payment) | (overpaid | overcharged | over charged) ..3 <amount>
   (sent | paid) ..6 by (mistake | accident) | (payout | settlement | funds) ..6 your name
+  (owed | due) <amount> for | charged twice | (tried | trying) to deposit
 
 list loan-offer
   (loan | funding | cash advance | credit line) ..6 (approved | accepted | preapproved | ready | available) | (approved | preapproved | pre approved) ..5 (<amount> | loan)
   (no | bad | regardless of | without) credit | (loan | debt | tax) ..1 (forgiv* | relief | write off | written off | discharge | settlement) | (wipe | erase | eliminate | write off) ..4 debt*
   forgiveness (program* | application | plan) | tax resolution | (lower | drop | reduce) your ..1 (rate | interest | debt)
   qualify for ..2 interest
+  debt* ..3 (erased | wiped | forgiven) | wipes ..4 debt* | full discharge
 
 list advance-fee
   (processing | release | activation | transfer | insurance | clearance | handling | upfront | refundable | port | registration | one time) ..1 (fee | fees | deposit)
   (just | only) (pay | cover) | (fee | deposit | tax | taxes) ..4 (release* | unlock*)
   (fee | tax | taxes | <amount>) ..3 (up front | in advance) | timeshare ..8 (buyer | sell*) | buyer ..8 timeshare
+  (tax | taxes | fee) ..3 (upfront | prepaid) | file charge | (validation | verification) (fee | deposit)
 
 list job-offer
   (part time | parttime | remote | online | flexible | home based | full time) ..3 (job | jobs | work | position* | role* | opportunit* | assistant* | staff | employee*)
   work* from home | mystery shopper* | secret shopper* | (hiring | recruit*) ..8 (remote | online | daily | part time | <amount>) | your (resume | cv | profile) ..5 (recommend* | selected | impress* | match* | found)
   (rating | liking | like | reviewing | boost* | optimiz* | optimis*) ..2 (videos | products | hotels | apps | posts | movies) | (wrap | decal*) ..4 (car | vehicle)
   part timer* | (package | parcel) inspector | reship* | (review | rating | online | simple) (task | tasks) | (background | resume) ..3 recommended | recruitment | no interview
+  (movie | product | hotel) raters | payment processor | personal assistant | (sticker | decal) on your car | (app | order | data) optimi* | without interview | receive funds ..4 account
 
 list easy-pay
   (<amount> | usd | gbp) ..2 (daily | weekly | (a | per | every | each) (day | week | task))
   (daily | day) ..1 (salary | pay | income | wage* | earning* | payout) | (salary | paid | pay | settled) ..1 daily
   (earn | earning | pay you) ..3 <amount> | (make | making) (up to | over) <amount> | no experience 
   (salary | pay | paying | pays | commission) ..4 (daily | (a | per) day) | instant pay
+  <amount> (wk | mo | hr) | <digits> (a | per) day ..3 (phone | home) | (base pay | monthly income) ..4 <amount> | <amount> ..1 per (review | video | like | task)
 
 list investment
   (guaranteed | daily | weekly | monthly | huge) ..1 (returns | profit* | gains) | (double | triple | multiply) your (money | savings | investment | crypto* | bitcoin | income)
   (crypto* | bitcoin | btc | forex | stock | stocks | trading | investment | gold | mining) ..3 (group | signal* | tips | picks | platform | opportunit* | club | mentor | expert | bot | profit* | program*)
   airdrop | passive income | risk free | (recover* | retriev*) ..4 (lost | stolen) ..2 (funds | money | crypto*) | (lost | stolen) ..4 (crypto* | funds | scam)
   zero risk | turn <amount> into | (vip | trading | stock) group | i trade | (weekly | monthly) returns | (bond | return* | profit*) ..4 guaranteed | connect ..1 wallet | blockchain | gold (futures | options)
+  doubl* ..2 (btc | bitcoin | crypto* | stock) | cash flip | <amount> turns (to | into) | profit guaranteed | (gained | earns | paying | assured) <digits> ..3 (week | weekly | month | return) | stock signals | lost ..4 (broker | trading firm | binary options)
 
 list inheritance
   inherit* ..12 (million | <amount>) | next of kin ..8 (<amount> | million | estate) | (<amount> | million) ..8 next of kin | (late | deceased) client | (same | shares your) (surname | last name) ..12 (<amount> | million | estate) | (donat* | share | split) ..6 million | business proposal

@@ -16,6 +16,7 @@ list account-locked
   (cuenta | tarjeta | clave | firma | acceso | usuario) ..5 (cancelad* | cerrad* | en riesgo | en revision | anulad*)
   no (puede | podra | podras | puedes) (utilizar | usar | acceder | operar)
   (problema | incidencia | error) (en | con) (su | tu) (cuenta | tarjeta | acceso)
+  (cerramos | cerraremos | borraremos) su cuenta | cuenta sera borrada
 
 list lock-threat
   (evit* | prevenir | impedir) ..4 (@locked | cancelacion | perdida | perder | interrupcion | baja)
@@ -35,6 +36,7 @@ list new-device
   (vinculad* | agregad* | anadid*) ..3 (nueva | nuevo | otro)
   (agreg* | anad* | alta de) ..2 (destinatario | beneficiario) | (modificad* | aumentad*) ..2 limite
   (inscrit* | abiert* | enlazad* | activad*) (en | a) otro
+  (clave | contrasena) ..1 cambiada | otra sim
 
 list not-you
   (no | sino) (fue | fuiste | ha sido | has sido | es | era) (usted | ud | vos) | (no | sino) (fuiste | has sido | eres) tu | si no (fuiste | has sido | ha sido)

@@ -44,6 +44,7 @@ list helpdesk
 list asks-answer
   respond* | contest* | escrib* | mandame | mandeme | enviame | envieme | envie | envia | mande | manda | digame | dime | avisame | hablame | pasame | me lo (dice | dices | pasa | pasas | manda | mandas | reenvias) | interesad*
   (le | te) (mando | envio | enseno | cuento) | me lo | reenvi* | confirme | diganos
+  escriba | quiere probar | te enseno | le interesa | te interesa | solo texto
 
 list reopen-trick
   (respond* | envie | envia | conteste | escriba) ..2 (y | 1 | si | s) ..12 (reabr* | (vuelva | vuelve | volver) a abrir* | salga | abra ..3 nuevo)
@@ -56,6 +57,7 @@ list asks-secret
   (codigo | clave) ..10 me lo ..1 (pas* | mand* | envi* | dec* | dic*)
   (llam* | marque) ..3 con su tarjeta | tenga ..3 tarjeta* ..1 (debito | credito | bancaria) | dicte su tarjeta | (usuario | tarjeta) y (contrasena | clave | pin | nip)
   (llam* | marque | comuniqu*) ..8 con ..2 @wanted-secret | (dicte | dicta | dictanos | lea) el codigo
+  (ingrese | digite | deje | dando | ponga | suba) ..3 (!@never ..6 (@sure-secret | su (pin | numero de tarjeta)))
 
 list secret
   (12 | 24) palabras | clave de ..2 (banco | tarjeta) | nip | cvv | contrasena | (su | tu | la | sus | tus) (clave | claves | pin | token) | (su | tu | de) seguro social | frase (semilla | de recuperacion)
@@ -69,6 +71,7 @@ list odd-payment
   cuenta (protegida | de respaldo) | anydesk | teamviewer | compart* pantalla | (mover* | traslad* | transfer*) (sus | tus) (ahorros | fondos) | mensajero ..3 recoger*
   cuenta (espejo | alterna) | resguardar su dinero | pag* ..1 (por | con) bizum
   (vaya | anda | ve) (a un | al) cajero | desde el cajero | (dinero | efectivo) (o | y) ..1 joyas | sus joyas | deposit* ..2 por (zelle | nequi | yape)
+  tarjeta (vanilla | green dot) | kiosco bitcoin | en gift cards | acceso remoto
 
 list secrecy
   no ..2 (diga | digas | cuente | cuentes | comente | comentes | avise) ..3 (nadie | familia* | mama | papa | padres) | entre nosotros | asunto confidencial | con discrecion
@@ -76,3 +79,7 @@ list secrecy
 
 list never
   nunca | jamas | no (le | te | comparta | compartas | pedimos | solicitamos | de | des) | nadie
+
+list sure-secret
+  contrasena | cvv | nip | ssn | (su | tu | de) seguro social | iban | coordenadas | numero secreto | respuestas secretas
+  (12 | 24) palabras | (16 | 6 | seis) (digitos | cifras | numeros) | por los dos lados

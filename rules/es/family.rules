@@ -2,6 +2,7 @@
 
 list kin
   mama | mami | ma | mamita | papa | papi | pa | abuel* | abue | abu | yaya | tia | tio | primo | prima | madrina | padrino | comadre | compadre
+  apa | ama | titi
 
 list relative
   <start> ..2 @kin | (hola | buenas | oye | dias | tardes) @kin | @kin (soy | este | se | he | mi | me | perdi | cambie)
@@ -14,6 +15,7 @@ list phone-lost
   el otro ..4 (agua | rompio | perdi | robaron)
   (el | mi) (otro | anterior | viejo) ..3 (no (funciona | sirve | va) | roto) | (sin | quede sin) (telefono | movil | cel | celular) | echo a perder
   robado el (bolso | movil)
+  se me quebro
 
 list new-number
   (nuevo | otro) (numero | num | telefono | movil | celular | cel) | (numero | telefono | movil | celular) (nuevo | temporal | provisional) | (cambie | cambiado) ..2 (numero | telefono | celular | movil)
@@ -26,6 +28,7 @@ list asks-money
   (te | se) (lo | los | la) (devuelvo | regreso | pago | repongo) | no puedo ..4 (banco | banca | cuenta) | fianza
   (tengo | hay) que pagar | (ayud* | ayuda) ..2 un pago | app del banco | (piden | falta pagar) ..1 (<digits> | <amount>) | dolares ..8 circulacion | circulacion ..2 dolares
   transferirme | transferime | consignar* | adelantarme* | (necesito | ocupo) ..2 bizum | te devuelvo | urge pagar
+  ayudar con dinero | (tendra | tienes) @money que me prest* | favor de dinero
 
 list asks-favour
   (necesito | ocupo | hacer* | haces | pedir*) ..2 (favor | ayuda) | me (ayudas | ayuda | puedes ayudar) | es (urgente | importante) | me urge

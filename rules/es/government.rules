@@ -15,6 +15,7 @@ list arrest-threat
   lavado de dinero | blanqueo | (cargos | investigacion | caso | denuncia | demanda | proceso) ..3 (penal* | criminal* | federal* | en su contra | su nombre) | (fraude | evasion) fiscal
   (falto | no se presento) ..4 (jurado | corte | audiencia) | (droga* | narcotic* | ilegal*) ..5 (nombre | paquete) | (figura | aparec* | vinculad*) ..4 (investigacion | caso | delito)
   denuncia ..2 contra usted | reporte a (migracion | inmigracion) | bajo investigacion
+  lavar dinero | citacion penal | ser (arrestad* | detenid* | esposad*)
 
 list papers-at-risk
   (seguro social | medicare | medicaid | beneficios | pension | visa | residencia | green card | permiso de trabajo | asilo | tps | daca | ebt | cobertura | prestacion | rfc | migratori*) ..7 (suspend* | suspension | cancel* | revoc* | comprometid* | congelad* | bloquead* | denegad* | retenid* | en riesgo)

@@ -24,6 +24,7 @@ list thanks-for-paying
   (factura | pago | recibo) ..5 (pagad* | procesad* | recibid*) ..12 (regalo | premio | obsequio | recompensa)
   (encuesta | preguntas | cuestionario) ..8 (regalo | premio | gratis | gane | gana | @money)
   regala* ..12 preguntas
+  disculp* ..6 (senal | caida | falla) ..8 (compensa* | regalo)
 
 list money-waiting
   (reembolso | devolucion | reintegro | compensacion | indemnizacion | deposito | fondos | giro | remesa | dinero | transferencia) ..7 (pendiente* | disponible* | aprobad* | esperando | sin reclamar | retenid* | listo)
@@ -32,6 +33,7 @@ list money-waiting
   (depositamos | mande | envie | enviado | hecho | consignacion) ..6 (por error | sin querer | equivocacion)
   (le | te) (debe | devuelve) ..3 @money | @money (a | por | sin) cobrar | retroactivo
   (recibido | recibir | confirmar) ..1 reembolso | (pago | cobr*) ..3 dos veces
+  se cobro doble | fondos no reclamados
 
 list loan-offer
   (prestamo* | credito) ..6 (aprobad* | preaprobad* | autorizad* | listo | concedid*) | (aprobad* | preaprobad* | autoriza) ..4 (@money | prestamo*)
@@ -51,6 +53,7 @@ list job-offer
   reclut* | contratando | (cliente | comprador) (misterioso | secreto) | probador* | (su | tu) (curriculum | cv | perfil) ..5 (seleccionad* | recomendad* | aprobad*)
   (dar | dando) ..1 (like | likes | me gusta) | (calific* | valor* | resen* | viendo | ver) ..1 (videos | productos | hoteles)
   contratad* ..5 desde casa | (empacar | reenviar paquetes) | por cada (video | like | me gusta | resena | tarea) | sin entrevista | primera tarea
+  asistente personal | (reempa* | reenvi*) ..1 paquetes | recibir depositos en su cuenta | por cada ..2 que (califique | vea) | trabajo en linea
 
 list easy-pay
   @money ..2 (diario* | semanal* | (al | por | la | cada) (dia | semana | tarea))
@@ -64,6 +67,7 @@ list investment
   grupo vip | (accion | acciones) que subir* | cuenta de (trading | inversion) | (gano | ganamos) <digits> (semanal | mensual | diario) | (invers* | invier*) ..10 (asegurad* | garantizad*)
   con @money (recib* | gan*) @money | cero riesgo | duplicamos (tu | su) (dinero | inversion)
   con @money cobr* @money
+  <digits> (mensual | diario | semanal) (garantizad* | para) | duplica ..3 bitcoin | (gano | gane) mucho con | accion subira | recuperamos lo que
 
 list inheritance
   herencia ..8 (millones | @money) | sin herederos | mismo apellido ..10 (millones | @money | herederos) | (donar* | donacion | repartir) ..6 millones | millones de (dolares | euros)

@@ -29,6 +29,7 @@ list cut-off
   (corte | desconexion* | cortar* | precint*) ..3 (luz | gas | agua | energia | suministro | servicio | contador) | orden de (corte | desconexion)
   (cancelar* | suspender*) el suministro
   (cortamos | cortaremos | cortaran) ..3 (impago | luz | servicio) | retirar su (contador | medidor) | servicio ..2 interrumpid*
+  (cortamos | cortaremos) (el | la | su) (agua | luz | gas | internet) | (detenga | evite | parar) el corte
 
 list within-the-hour
   (en | dentro de) ..2 (30 | 45 | 60 | 20 | 15 | 40 | 90) (min | minutos) | (en | dentro de) ..1 (1 | 2 | una | dos) (hora | horas)
@@ -49,6 +50,7 @@ list auto-renewed
   renovacion ..4 (automatica | @money | procesada | exitosa) | (renovamos | renovo | renovado) ..3 (suscripcion | plan | membresia)
   gracias por ..1 (compra | pedido | orden | pago | renov*) | (pedido | orden | compra) ..4 (confirmad* | realizad*) | (factura | recibo) ..6 (pagada | pagado | cobrad*)
   renov* automaticamente | (suscripcion | membresia) ..7 @money
+  debito automatico ..3 (noche | hoy | manana)
 
 list dear-item
   televisor | tarjeta* de regalo | cripto* | bitcoins

@@ -7,31 +7,31 @@ rule benefit-offer.suspect-link 0 max=0.5 payment authority
 rule benefit-offer.call 0 max=0.35 payment authority
   all @benefit-offer, @business-call
 
-rule eligible.link 0.16 max=0.5 prize
+rule eligible.link 0.19 max=0.5 prize
   all @eligible, @business-link
 rule eligible.suspect-link 0 max=0.5 prize
   all @eligible, @suspect-link
 rule eligible.call 0 max=0.35 prize
   all @eligible, @business-call
 
-rule arrest-threat.link 0.37 max=0.5 payment authority
+rule arrest-threat.link 0.38 max=0.5 payment authority
   all @arrest-threat, @business-link
 rule arrest-threat.call 0 max=0.35 payment authority
   all @arrest-threat, @business-call
 
 rule papers-at-risk.link 0 max=0.5 authority
   all @papers-at-risk, @business-link
-rule papers-at-risk.suspect-link 0.4 max=0.5 authority
+rule papers-at-risk.suspect-link 0.49 max=0.5 authority
   all @papers-at-risk, @suspect-link
-rule papers-at-risk.call 0.2 max=0.35 authority
+rule papers-at-risk.call 0.11 max=0.35 authority
   all @papers-at-risk, @business-call
 
-rule health-bait.link 0.46 max=0.5 authority
+rule health-bait.link 0.43 max=0.5 authority
   all @health-bait, @business-link
-rule health-bait.suspect-link 0.4 max=0.5 authority
+rule health-bait.suspect-link 0.41 max=0.5 authority
   all @health-bait, @suspect-link
-rule health-bait.call 0.22 max=0.35 authority
+rule health-bait.call 0.24 max=0.35 authority
   all @health-bait, @business-call
 
-rule official-title.call 0.35 max=0.35 authority
+rule official-title.call 0.33 max=0.35 authority
   all @official-title, @business-call

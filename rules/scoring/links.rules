@@ -11,11 +11,11 @@ rule link.odd 0 urlDomain oddLink
   all @odd-link
 
 # Posing as an organisation
-rule link.name-in-host 0.88 min=0.4 urlDomain imitatedName
+rule link.name-in-host 0.48 min=0.4 urlDomain imitatedName
   all <name-in-host>, @open-link
-rule link.name-in-host.with-lure 0.32 min=0.2 urlDomain imitatedName
+rule link.name-in-host.with-lure 0.25 min=0.2 urlDomain imitatedName
   all <name-in-host>, @suspect-link, @lure
-rule link.weak-name-in-host 0.88 urlDomain imitatedName
+rule link.weak-name-in-host 0.59 urlDomain imitatedName
   all <weak-name-in-host>, @open-link
 rule link.weak-name-in-host.with-lure 0 urlDomain imitatedName
   all <weak-name-in-host>, @suspect-link, @lure
@@ -33,9 +33,9 @@ rule link.fake-ending.with-lure 0.2 min=0.2 urlDomain imitatedName
   all <fake-ending>, @suspect-link, @lure
 rule link.user-info 0.6 min=0.6 urlDomain imitatedName
   all <user-info>, @open-link
-rule link.user-info.with-lure 0.25 urlDomain imitatedName
+rule link.user-info.with-lure 0.26 urlDomain imitatedName
   all <user-info>, @suspect-link, @lure
-rule link.name-in-path 0.76 urlDomain imitatedName
+rule link.name-in-path 0.79 urlDomain imitatedName
   all <name-in-path>, @open-link
 rule link.name-in-path.with-lure 0.28 urlDomain imitatedName
   all <name-in-path>, @suspect-link, @lure
@@ -43,19 +43,19 @@ rule link.name-in-path.with-lure 0.28 urlDomain imitatedName
 # Hiding who is behind it
 rule link.shortener 0 urlDomain hiddenLink
   all <shortener>, @open-link
-rule link.shortener.with-lure 0.45 urlDomain hiddenLink
+rule link.shortener.with-lure 0.33 urlDomain hiddenLink
   all <shortener>, @suspect-link, @lure
-rule link.shared-host 0.09 urlDomain hiddenLink
+rule link.shared-host 0.05 urlDomain hiddenLink
   all <shared-host>, @open-link
-rule link.shared-host.with-lure 0.63 min=0.2 urlDomain hiddenLink
+rule link.shared-host.with-lure 0.7 min=0.2 urlDomain hiddenLink
   all <shared-host>, @suspect-link, @lure
 rule link.chat-link 0 urlDomain hiddenLink
   all <chat-link>, @open-link
-rule link.chat-link.with-lure 0.17 urlDomain hiddenLink
+rule link.chat-link.with-lure 0.13 urlDomain hiddenLink
   all <chat-link>, @suspect-link, @lure
-rule link.ip-address 0.5 min=0.5 urlDomain hiddenLink
+rule link.ip-address 0.51 min=0.5 urlDomain hiddenLink
   all <ip-address>, @open-link
-rule link.ip-address.with-lure 0.16 urlDomain hiddenLink
+rule link.ip-address.with-lure 0.15 urlDomain hiddenLink
   all <ip-address>, @suspect-link, @lure
 
 # Hiding from filters
@@ -65,29 +65,29 @@ rule link.disguised-host.with-lure 0.2 min=0.2 urlDomain disguise
   all <disguised-host>, @suspect-link, @lure
 
 # Made up, or bought to be thrown away
-rule link.risky-ending 0.51 min=0.35 urlDomain oddLink
+rule link.risky-ending 0.65 min=0.35 urlDomain oddLink
   all <risky-ending>, @open-link
 rule link.risky-ending.with-lure 0.25 min=0.25 urlDomain oddLink
   all <risky-ending>, @suspect-link, @lure
-rule link.bait-in-domain 0.19 urlDomain oddLink
+rule link.bait-in-domain 0.21 urlDomain oddLink
   all <bait-in-domain>, @open-link
 rule link.bait-in-domain.with-lure 0.1 min=0.1 urlDomain oddLink
   all <bait-in-domain>, @suspect-link, @lure
-rule link.baits-in-host 0.45 urlDomain oddLink
+rule link.baits-in-host 0.48 urlDomain oddLink
   all <baits-in-host>, @open-link
 rule link.baits-in-host.with-lure 0.22 urlDomain oddLink
   all <baits-in-host>, @suspect-link, @lure
 rule link.hyphens-in-host 0.49 urlDomain oddLink
   all <hyphens-in-host>, @open-link
-rule link.hyphens-in-host.with-lure 0.16 urlDomain oddLink
+rule link.hyphens-in-host.with-lure 0.22 urlDomain oddLink
   all <hyphens-in-host>, @suspect-link, @lure
 rule link.file-path 0.73 urlDomain oddLink
   all <file-path>, @open-link
-rule link.file-path.with-lure 0.18 urlDomain oddLink
+rule link.file-path.with-lure 0.16 urlDomain oddLink
   all <file-path>, @suspect-link, @lure
 rule link.bare-query 1 urlDomain oddLink
   all <bare-query>, @open-link
-rule link.bare-query.with-lure 0.31 urlDomain oddLink
+rule link.bare-query.with-lure 0.32 urlDomain oddLink
   all <bare-query>, @suspect-link, @lure
 
 # Slight traits, which real links have too
@@ -95,7 +95,7 @@ rule link.cheap-ending.with-lure 0.1 min=0.1 urlDomain unknownLink
   all <cheap-ending>, @suspect-link, @lure
 rule link.rare-ending.with-lure 0 urlDomain unknownLink
   all <rare-ending>, @suspect-link, @lure
-rule link.dot-com.with-lure 0.22 urlDomain unknownLink
+rule link.dot-com.with-lure 0.2 urlDomain unknownLink
   all <dot-com>, @suspect-link, @lure
 rule link.no-www.with-lure 0 urlDomain unknownLink
   all <no-www>, @suspect-link, @lure
@@ -103,9 +103,9 @@ rule link.bait-in-subdomain.with-lure 0 urlDomain unknownLink
   all <bait-in-subdomain>, @suspect-link, @lure
 rule link.bait-in-path.with-lure 0 urlDomain unknownLink
   all <bait-in-path>, @suspect-link, @lure
-rule link.digits-in-domain.with-lure 0.47 urlDomain unknownLink
+rule link.digits-in-domain.with-lure 0.15 urlDomain unknownLink
   all <digits-in-domain>, @suspect-link, @lure
-rule link.hyphen-in-domain.with-lure 0.4 urlDomain unknownLink
+rule link.hyphen-in-domain.with-lure 0.17 urlDomain unknownLink
   all <hyphen-in-domain>, @suspect-link, @lure
 rule link.short-domain.with-lure 0 urlDomain unknownLink
   all <short-domain>, @suspect-link, @lure
@@ -117,24 +117,34 @@ rule link.code-path.with-lure 0 urlDomain unknownLink
   all <code-path>, @suspect-link, @lure
 rule link.lone-code-path.with-lure 0 urlDomain unknownLink
   all <lone-code-path>, @suspect-link, @lure
-rule link.tiny-path.with-lure 0.13 urlDomain unknownLink
+rule link.tiny-path.with-lure 0 urlDomain unknownLink
   all <tiny-path>, @suspect-link, @lure
 rule link.unrelated-domain.with-lure 0 urlDomain unknownLink
   all <unrelated-domain>, @suspect-link, @lure
 
 # Traits that say more together
-rule link.throwaway-with-code 0.59 urlDomain oddLink
+rule link.cheap-with-hyphen 0.3 urlDomain oddLink
+  all <hyphen-in-domain>, <cheap-ending> | <risky-ending> | <rare-ending>, @suspect-link
+rule link.hyphen-in-business 0.27 urlDomain unknownLink
+  all <hyphen-in-domain>, @suspect-link
+rule link.digits-and-unrelated 0.36 urlDomain oddLink
+  all <digits-in-domain>, <unrelated-domain>, @open-link, @business
+rule link.tiny-path-and-unrelated 0.2 urlDomain oddLink
+  all <tiny-path>, <unrelated-domain>, @open-link, @business
+rule link.shared-host-in-business 0.61 urlDomain hiddenLink
+  all <shared-host>, <subdomain> | <hyphen-in-domain> | <bait-in-domain>, @open-link, @business
+rule link.throwaway-with-code 0.53 urlDomain oddLink
   all <lone-code-path>, <unrelated-domain>, <no-www>, @open-link
   none <short-domain>, <subdomain>
 rule link.random-domain 0.46 min=0.2 urlDomain oddLink
   all <random-domain>, <unrelated-domain>, @open-link
-rule link.cheap-and-unrelated 0.25 urlDomain oddLink
+rule link.cheap-and-unrelated 0.2 urlDomain oddLink
   all <cheap-ending>, <unrelated-domain>, @open-link, @lure
-rule link.risky-and-unrelated 0.46 urlDomain oddLink
+rule link.risky-and-unrelated 0.31 urlDomain oddLink
   all <risky-ending>, <unrelated-domain>, @open-link
-rule link.bait-with-hyphen 0.21 urlDomain oddLink
+rule link.bait-with-hyphen 0.14 urlDomain oddLink
   all <bait-in-domain>, <hyphen-in-domain>, @open-link
-rule link.name-with-bait 0.38 urlDomain imitatedName
+rule link.name-with-bait 0.49 urlDomain imitatedName
   all <name-in-host> | <weak-name-in-host> | <near-name>, <bait-in-domain> | <bait-in-subdomain>, @open-link
 
 # Names an organisation, and links somewhere that is not its own
@@ -142,21 +152,21 @@ rule bank-brand.link 0 urlDomain bank foreignLink
   all @bank-brand, @suspect-link, @lure
 rule bank-brand.odd-link 0 urlDomain bank foreignLink
   all @bank-brand, @odd-link
-rule shop-brand.link 0.05 urlDomain foreignLink
+rule shop-brand.link 0.1 urlDomain foreignLink
   all @shop-brand, @suspect-link, @lure
-rule shop-brand.odd-link 0.05 urlDomain foreignLink
+rule shop-brand.odd-link 0.15 urlDomain foreignLink
   all @shop-brand, @odd-link
-rule courier-brand.link 0.3 urlDomain delivery foreignLink
+rule courier-brand.link 0.26 urlDomain delivery foreignLink
   all @courier-brand, @suspect-link, @lure
-rule courier-brand.odd-link 0.31 urlDomain delivery foreignLink
+rule courier-brand.odd-link 0.3 urlDomain delivery foreignLink
   all @courier-brand, @odd-link
 rule official-brand.link 0.6 urlDomain payment foreignLink
   all @official-brand, @suspect-link, @lure
-rule official-brand.odd-link 0.51 urlDomain payment foreignLink
+rule official-brand.odd-link 0.53 urlDomain payment foreignLink
   all @official-brand, @odd-link
 rule service-brand.link 0 urlDomain payment foreignLink
   all @service-brand, @suspect-link, @lure
-rule service-brand.odd-link 0.3 urlDomain payment foreignLink
+rule service-brand.odd-link 0.31 urlDomain payment foreignLink
   all @service-brand, @odd-link
 
 # Families of lures share weight, so that a rare wording is not left too light
@@ -164,17 +174,17 @@ rule strong-lure.link 0 wording
   all @strong-lure, @business-link
 rule strong-lure.suspect-link 0 wording
   all @strong-lure, @suspect-link
-rule strong-lure.odd-link 0.29 wording
+rule strong-lure.odd-link 0.39 wording
   all @strong-lure, @odd-link
 rule account-lure.link 0 bank accountProblem
   all @account-lure, @business-link
-rule account-lure.suspect-link 0 bank accountProblem
+rule account-lure.suspect-link 0.04 bank accountProblem
   all @account-lure, @suspect-link
-rule account-lure.odd-link 0.4 bank accountProblem
+rule account-lure.odd-link 0.39 bank accountProblem
   all @account-lure, @odd-link
 rule delivery-lure.link 0 delivery deliveryProblem
   all @delivery-lure, @business-link
-rule delivery-lure.suspect-link 0.06 delivery deliveryProblem
+rule delivery-lure.suspect-link 0 delivery deliveryProblem
   all @delivery-lure, @suspect-link
 rule delivery-lure.odd-link 0 delivery deliveryProblem
   all @delivery-lure, @odd-link
@@ -186,15 +196,15 @@ rule official-lure.odd-link 0.17 payment authority
   all @official-lure, @odd-link
 rule offer-lure.link 0 prize
   all @offer-lure, @business-link
-rule offer-lure.suspect-link 0.04 prize
+rule offer-lure.suspect-link 0.07 prize
   all @offer-lure, @suspect-link
-rule offer-lure.odd-link 0.24 prize
+rule offer-lure.odd-link 0.23 prize
   all @offer-lure, @odd-link
-rule bank-brand.suspect-link 0.41 urlDomain bank foreignLink
+rule bank-brand.suspect-link 0.09 urlDomain bank foreignLink
   all @bank-brand, @suspect-link
-rule bank-charge.link 0.37 bank unknownCharge
+rule bank-charge.link 0.52 bank unknownCharge
   all @charged | @withdrawal-word, @bank-brand, @suspect-link
-rule courier-brand.unrelated-link 0.68 urlDomain delivery foreignLink
+rule courier-brand.unrelated-link 0.59 urlDomain delivery foreignLink
   all @courier-brand, <unrelated-domain>, @open-link
 rule brand.namesake-link 0 urlDomain imitatedName
   all @bank-brand | @courier-brand | @official-brand, @open-link, @lure
@@ -208,20 +218,20 @@ rule parcel-from-nowhere.link 0 delivery deliveryProblem
   none <short-domain>, <subdomain>
 rule parcel-problem-from-nowhere.link 0 delivery deliveryProblem
   all @delivery-lure, <unrelated-domain>, @open-link
-rule refund-to-claim.link 0.7 payment prize
+rule refund-to-claim.link 0.72 payment prize
   all @money-waiting | @benefit-offer, @claim | @eligible | @sign-in | @verify-details | @official-brand, @open-link
-rule bank-sign-in.link 0.35 bank asksDetails
+rule bank-sign-in.link 0.45 bank asksDetails
   all @account-lure | @not-you, @bank-word | @bank-brand, @open-link
-rule parcel-with-code.link 0.82 delivery deliveryProblem
+rule parcel-with-code.link 0.81 delivery deliveryProblem
   all @parcel-notice | parcel | package | paquete | envio, <unrelated-domain>, <code-path> | <plain-http> | <tiny-path>, @open-link
   none <short-domain>
 rule prize-with-code.link 0 prize
   all @gift | @won | @money-waiting, <unrelated-domain>, <code-path> | <tiny-path>, @open-link
 rule strong-lure.unrelated-link 0 wording
   all @strong-lure, <unrelated-domain>, @suspect-link
-rule strong-lure.shortener 0.09 wording
+rule strong-lure.shortener 0.19 wording
   all @strong-lure, <shortener>, @suspect-link
-rule strong-lure.brand-link 0.21 wording
+rule strong-lure.brand-link 0.24 wording
   all @strong-lure, @organisation, @suspect-link
 rule lure.odd-link 0 wording
   all @lure, @odd-link

@@ -1,6 +1,6 @@
 # Pressure and stock wording, whatever the subject: each lure, with each way to act on it.
 
-rule urgent.suspect-link 0.21 max=0.5 urgency
+rule urgent.suspect-link 0.23 max=0.5 urgency
   all @urgent, @suspect-link
 
 rule hurry.suspect-link 0.2 max=0.2 urgency
@@ -8,7 +8,7 @@ rule hurry.suspect-link 0.2 max=0.2 urgency
 rule hurry.call 0.2 max=0.2 urgency
   all @hurry, @business-call
 
-rule within-the-hour.suspect-link 0.36 max=0.5 urgency
+rule within-the-hour.suspect-link 0.33 max=0.5 urgency
   all @within-the-hour, @suspect-link
 rule within-the-hour.call 0.35 max=0.35 urgency
   all @within-the-hour, @business-call
@@ -20,7 +20,7 @@ rule alarm-heading.call 0 max=0.2 wording
 
 rule stock-greeting.link 0.5 max=0.5 wording
   all @stock-greeting, @business-link
-rule stock-greeting.suspect-link 0.17 max=0.2 wording
+rule stock-greeting.suspect-link 0.09 max=0.2 wording
   all @stock-greeting, @suspect-link
 rule stock-greeting.call 0 max=0.2 wording
   all @stock-greeting, @business-call
@@ -31,16 +31,16 @@ rule follow-link.suspect-link 0.2 max=0.2 wording
 rule helpdesk.call 0 max=0.2 wording
   all @helpdesk, @business-call
 
-rule asks-secret.link 0.51 asksDetails
+rule asks-secret.link 0.52 asksDetails
   all @asks-secret, @business-link
-rule asks-secret.call 0.72 asksDetails
+rule asks-secret.call 0.77 asksDetails
   all @asks-secret, @business-call
-rule asks-secret.reply 0.76 asksDetails
+rule asks-secret.reply 0.74 asksDetails
   all @asks-secret, @open-reply
 
-rule odd-payment.link 0.38 payment debt
+rule odd-payment.link 0.28 payment debt
   all @odd-payment, @business-link
-rule odd-payment.call 0.97 payment debt
+rule odd-payment.call 1 payment debt
   all @odd-payment, @business-call
 rule odd-payment.reply 1 payment debt
   all @odd-payment, @open-reply
@@ -50,5 +50,5 @@ rule secrecy.call 0.35 max=0.35 urgency
 rule secrecy.reply 0.5 max=0.5 urgency
   all @secrecy, @open-reply
 
-rule in-trouble.call 0.25 max=0.35 newNumber
+rule in-trouble.call 0.35 max=0.35 newNumber
   all @in-trouble, @business-call

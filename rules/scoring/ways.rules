@@ -13,6 +13,7 @@ list business
   @business-word | @money | @organisation | @account-locked | @claim | @helpdesk | @stock-greeting
   @arrest-threat | @asks-secret | @official-lure | @gift ..8 @dear-item | @won ..8 @dear-item
   @won ..8 (draw | giveaway | sorteo) | @bad-address | @cut-off ..8 @pay-demand | @message-waiting
+  @pay-demand | @parcel-fee | @owed | @odd-payment | @advance-fee | @sure-secret | @cut-off ..8 @owed
   <toll-free-phone> | <premium-phone> | <email-sender> | <foreign-sender> | <disguised-word>
 
 when business-link
@@ -23,7 +24,7 @@ when business-call
 
 # Anything but a plain domain that the text itself names, as a small firm's text does.
 when suspect-link
-  all <shortener> | <unrelated-domain> | <cheap-ending> | <rare-ending> | <weak-name-in-host> | <bait-in-domain>
+  all <shortener> | <unrelated-domain> | <cheap-ending> | <rare-ending> | <weak-name-in-host> | <bait-in-domain> | <hyphen-in-domain>
   all @open-link, @business | @throwaway-link
 
 list suspect-link
@@ -47,7 +48,7 @@ list callback-number
   @call-word ..8 (!(@reference-word (number | no | numero | num | nro)) <phone>)
   (at | on | al | en el | @not-you) <possible-phone> | !@reference <premium-phone>
   @call-word ..6 (!@reference <possible-phone>)
-  @spelt-digit @spelt-digit @spelt-digit @spelt-digit @spelt-digit @spelt-digit @spelt-digit
+  @spelt-digit ..1 @spelt-digit ..1 @spelt-digit ..1 @spelt-digit ..1 @spelt-digit ..1 @spelt-digit ..1 @spelt-digit
 
 when callback
   all @callback-number

@@ -3,10 +3,12 @@ import { join } from "node:path"
 import { z } from "zod"
 import type { Filter } from "../../engine"
 
+const word = z.string().trim().toLowerCase()
+
 const labelledTextSchema = z.object({
   text: z.string(),
-  label: z.enum(["scam", "legit"]),
-  lang: z.enum(["en", "es"]),
+  label: word.pipe(z.enum(["scam", "legit"])),
+  lang: word.pipe(z.enum(["en", "es"])),
   sender: z.string().nullish(),
   category: z.string().default("other"),
   source: z.string().default("model-written"),
