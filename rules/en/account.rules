@@ -1,7 +1,7 @@
 # Fake bank, card, account and tech-support alerts.
 
 list account
-  account | accounts | acct | acc | accnt | acount | a c | card | cards | debit | credit | visa | atm | access
+  account | accounts | acct | acc | accnt | acount | a c | card | cards | debit | credit | visa | atm | (your | online | mobile) ..1 access
   banking | profile | wallet | id | login | membership | subscription | sim | password | funds | assets
   mailbox | storage | netbanking | app
 
@@ -12,7 +12,7 @@ list locked
 
 list account-locked
   @account ..6 @locked
-  (locked | blocked | suspend* | restrict* | disabl* | deactivat* | frozen | limited | terminat* | flagged | hold on) ..4 (account | accounts | acct | card | access | banking | profile | wallet | id)
+  (locked | blocked | suspend* | restrict* | disabl* | deactivat* | frozen | limited | terminat* | flagged | hold on) ..4 (account | accounts | acct | card | your access | banking | profile | wallet | id)
   (temporar* | permanent*) ..1 (locked | blocked | suspend* | restrict* | disabl* | deactivat* | limited | frozen) | locked out ..3 (account | banking | app)
   (account | card | profile) ..4 (closed | at risk | under review) | (account | id | password | profile) ..4 (expire | expired | expires)
   (limited | restricted) (what | your) | (transfer | payment | funds | deposit) ..5 (on hold | held | frozen | blocked)
@@ -28,7 +28,7 @@ list lock-threat
 
 list strange-activity
   (unusual | suspicious | unfamiliar | unauthori* | unrecogni* | irregular | abnormal | fraudulent | illegal | unknown | unverified | unapproved) ..3 (activit* | transaction* | login* | log | logon | sign | signin | access | attempt* | charge* | payment* | purchase* | transfer* | device | withdrawal* | location | use | usage)
-  security (reason* | concern* | issue* | breach | risk | purposes | measure* | check) | for your (security | protection)
+  security (concern* | issue* | breach | risk | check)
   (someone | somebody) ..4 (access* | log | logged | login | sign | signed | used | using | changed | withdraw*) ..4 (account | card | password | id | into | in | <amount>)
   (detect* | notic* | identified) ..4 (fraud | activity) | (detect* | notic*) ..4 (problem | issue | error) ..3 (account | billing | payment)
 
@@ -38,6 +38,7 @@ list new-device
   (login | log in | signin | sign in | logged in | signed in | accessed) ..2 (attempt* | from | detected)
   (password | email | phone number | address | pin | passcode) ..3 (changed | reset | change request)
   (sim | number) ..2 (swap | port | transfer) | (recovery | reset | port) request
+  new ip
 
 list not-you
   (not | wasnt | isnt | werent) (you | yours | u) | not ..2 by you | (was | is | be) nt you
@@ -45,6 +46,7 @@ list not-you
   if ..2 (unrecogni* | unauthori* | incorrect | fraud*) | was (this | it | that) you | not (authori* | recogni*)
   if you (do | did) not (please | contact | call | kindly) | (didnt | did not) do (this | it | that)
   if (not | no) ..1 (call | contact | ring | visit | click | go | tap | please | <unknown-link> | <phone>) | did you ..1 (send | make | attempt | authori* | approve | spend | try)
+  (wasnt | isnt) ..2 by you
 
 list cancel-charge
   to (cancel | dispute | reverse | decline | reject | deny | void)
@@ -72,6 +74,7 @@ list restore-access
   (restore | unlock | unblock | regain | reinstate) ..2 (@account | it | here | now | at | visit | please | click | call | go)
   (remove | lift | release) ..2 (hold | restriction* | limit* | block | suspension | funds)
   (secure | protect | recover) your ..1 (account | card | funds | wallet | assets | money | data)
+  secure your (information | details)
 
 list sign-in
   login | logon | signin | (log | sign) (in | on | into)
@@ -93,3 +96,6 @@ list bank-word
 
 list asks-sign-in
   (verif* | confirm* | validat* | authenticat* | reverify) ..3 (identity | account | credentials | login | ownership | yourself | wallet | device)
+
+list for-security
+  security (reason* | purposes | measure*) | for your (security | protection)

@@ -59,7 +59,8 @@ list reopen-trick
   (reply | respond | send) (y | 1) ..5 ((activation | payment) (link | page) | quit | exit)
 
 list asks-secret
-  !(never | not | dont | wont) ..6 (reply | respond | text | send | provide | give | read | tell | forward | confirm | verify) ..6 @wanted-secret
+  !(never | not | dont | wont) ..6 (reply | respond | text | send | provide | forward | (give | read | tell) (me | us)) ..6 @wanted-secret
+  (confirm | verify) your (ssn | pin | (social security | card | medicare | routing) number)
   have ..6 (!(insurance | id | member) (card | ssn | pin)) ..3 (ready | hand | handy) | with ..2 (ssn | pin | password | card number* | (bank | debit) (card | details | info))
   code ..4 (sent | went) ..8 (send | read | forward | text) (it | that | me) | send ..2 name ..4 (address | age | bank | occupation)
   enter ..3 (ssn | card number | 16 digit*) | need your (ssn | pin | card number)

@@ -32,5 +32,5 @@ list medical-supply
 
 list business-word
   account | acct | card | bank* | payment* | billing | fee | fees | refund* | rebate | loan | wallet | subscription | password | toll* | tax | fine
-  parcel | package | shipment | points | crypto* | bitcoin | computer | benefits | warranty | identity | login | job | jobs | salary | reward* | funds | money | cash | bill | invoice | debt | order | delivery | membership | antivirus | wire | atm
-  balance | deposit* | ssn | pin | renewal | overpayment | usdt | btc | license | licence | jury | citation* | immigration
+  parcel | package | shipment | crypto* | bitcoin | computer | benefits | warranty | identity | login | job | jobs | salary | reward* | funds | money | cash | bill | invoice | debt | order | delivery | membership | antivirus | wire | atm
+  balance | deposit* | ssn | your pin | renewal | overpayment | usdt | btc | license | licence | jury | citation* | immigration

@@ -11,7 +11,7 @@ list legal-word
   summons | affidavit | criminal | illegal | penalty | penalties | enforcement | fraudulent | immigration | customs
 
 list identity-word
-  ssn | identity | passport | pin | password | credentials | routing | cvv | username | selfie | date of birth | dob
+  ssn | identity | passport | your pin | password | credentials | routing | cvv | username | selfie | date of birth | dob
 
 list loss-word
   expire* | expiring | forfeit* | lose | losing | wiped | erased | deleted | terminated | revoked | closed | closing | lapse*

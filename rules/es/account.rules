@@ -1,7 +1,7 @@
 # Fake bank, card, account and tech-support alerts.
 
 list account
-  cuenta | cuentas | cta | tarjeta | tarjetas | acceso | usuario | banca | perfil | clave | claves | token | firma | billetera | monedero
+  cuenta | cuentas | cta | tarjeta | tarjetas | (su | tu) acceso | usuario | banca | perfil | clave | claves | token | firma | billetera | monedero
   suscripcion | membresia | fondos | dispositivo | linea | contrasena | app | tdc | plastico
 
 list locked
@@ -10,10 +10,10 @@ list locked
 
 list account-locked
   (ahorros | dinero | fondos) ..3 en (riesgo | peligro)
-  @locked ..4 (cuenta | cuentas | cta | tarjeta | tarjetas | acceso | usuario | banca | perfil | clave)
+  @locked ..4 (cuenta | cuentas | cta | tarjeta | tarjetas | (su | tu) acceso | usuario | banca | perfil | clave)
   @locked ..1 (temporal* | preventiv* | permanente* | definitiv*) | (temporalmente | preventivamente) @locked
   (cuenta | clave | firma | acceso | usuario) ..4 (caduc* | expirad*)
-  (cuenta | tarjeta | clave | firma | acceso | usuario) ..5 (cancelad* | cerrad* | en riesgo | en revision | anulad*)
+  (cuenta | tarjeta | clave | firma | usuario) ..5 (cancelad* | cerrad* | en riesgo | en revision | anulad*)
   no (puede | podra | podras | puedes) (utilizar | usar | acceder | operar)
   (problema | incidencia | error) (en | con) (su | tu) (cuenta | tarjeta | acceso)
   (cerramos | cerraremos | borraremos) su cuenta | cuenta sera borrada
@@ -25,7 +25,7 @@ list lock-threat
 
 list strange-activity
   (actividad* | movimiento* | acceso* | inicio | sesion | operacion* | cargo* | compra* | transaccion* | intento* | conexion | uso | dispositivo | ingreso | transferencia* | pago) ..4 (inusual* | sospechos* | irregular* | fraudulent* | extran* | anomal* | indebid* | desconocid* | no (autorizad* | reconocid* | habitual*))
-  (por | motivos de | razones de | medidas de | falta de) seguridad | (problema | fallo | brecha | incidencia) de seguridad
+  (falta | problema | fallo | brecha | incidencia) de seguridad
   alguien ..4 (acced* | entr* | ingres* | uso | usando | inici* | recuperar) ..4 (cuenta | tarjeta | sesion | clave | gmail) | (detect* | notado) ..4 (fraude | irregularidad* | (problema | error | anomalia* | incidencia) ..3 (cuenta | tarjeta | pago))
   vaciando ..2 cuenta | robaron su identidad | suplantacion
 
@@ -95,3 +95,6 @@ list bank-word
 
 list asks-sign-in
   (verifi* | confirm* | valid* | comprueb* | autenti* | revalid*) ..3 (identidad | cuenta | credenciales | usuario | acceso | titularidad | dispositivo | tarjeta)
+
+list for-security
+  (por | motivos de | razones de | medidas de) ..1 seguridad

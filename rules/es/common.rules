@@ -52,12 +52,12 @@ list reopen-trick
   (respond* | conteste | envie) (y | 1) ..4 (enlace | link)
 
 list asks-secret
-  !(nunca | no | jamas | ni) ..5 (respond* | contest* | envie* | envia | enviame | mande* | manda* | proporcion* | facilit* | indique | indica | dicte | lea | diga | dime | dame | confirm* | necesit* | pasa* | reenvi* | tenga | digite | comparta | mande | dicta* | comparti | escrib*) ..6 @wanted-secret
+  !(nunca | no | jamas | ni) ..5 (respond* | contest* | envie* | envia | enviame | mande* | manda* | proporcion* | facilit* | indique | indica | dicte | lea | diga | dime | dame | necesit* | pasa* | reenvi* | tenga | digite | comparta | mande | dicta* | comparti | escrib*) ..6 @wanted-secret
   (codigo | clave) ..10 (me lo (dice | dices | pasa | pasas | manda | mandas | reenvias) | pasamelo | reenviamelo | dimelo)
   (codigo | clave) ..10 me lo ..1 (pas* | mand* | envi* | dec* | dic*)
   (llam* | marque) ..3 con su tarjeta | tenga ..3 tarjeta* ..1 (debito | credito | bancaria) | dicte su tarjeta | (usuario | tarjeta) y (contrasena | clave | pin | nip)
   (llam* | marque | comuniqu*) ..8 con ..2 @wanted-secret | (dicte | dicta | dictanos | lea) el codigo
-  (ingrese | digite | deje | dando | ponga | suba) ..3 (!@never ..6 (@sure-secret | su (pin | numero de tarjeta)))
+  (ingrese | digite | deje | dando | ponga | suba) ..2 (16 (digitos | numeros) | su (pin | nip | ssn | seguro social | numero de tarjeta))
 
 list secret
   (12 | 24) palabras | clave de ..2 (banco | tarjeta) | nip | cvv | contrasena | (su | tu | la | sus | tus) (clave | claves | pin | token) | (su | tu | de) seguro social | frase (semilla | de recuperacion)

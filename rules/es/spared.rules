@@ -29,5 +29,5 @@ list medical-supply
 
 list business-word
   cuenta | tarjeta | banc* | pago | tasa | tarifa | reembolso | prestamo* | suscripcion | contrasena | clave | peaje* | multa | impuesto*
-  paquete | envio | puntos | cripto* | computador* | ordenador | identidad | usuario | sesion | empleo | salario | compra | cargo | transferencia | dinero | factura | deuda | credito | pedido | entrega | datos | fondos | inversion
+  paquete | envio | cripto* | computador* | ordenador | identidad | usuario | sesion | empleo | salario | compra | cargo | transferencia | dinero | factura | deuda | credito | pedido | entrega | datos | fondos | inversion
   saldo | deposit* | pagar | pagando | ssn | pin | nip | sim | cobro | renovacion | usdt | fianza | ahorros | licencia | inmigracion | migracion

@@ -30,7 +30,7 @@ list lure
 
 # A real bank says which card it means ("card ending 2291 is blocked"). A scam cannot.
 list some-account-locked
-  (your | su | tu) ..2 (account | card | cuenta | tarjeta) ..4 (!(<digits> | ending | terminada | terminacion) ..4 @shut)
+  (your | su | tu) ..2 (account | card | cuenta | tarjeta) ..3 (!(<digits> | ending | terminada | terminacion) ..4 @shut)
 
 list shut
   locked | blocked | suspended | disabled | deactivated | frozen | restricted | compromised

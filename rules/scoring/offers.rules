@@ -1,17 +1,17 @@
 # Prizes, points, refunds, loans, jobs and investments: each lure, with each way to act on it.
 
-rule won.link 0.43 max=0.5 prize
+rule won.link 0.45 max=0.5 prize
   all @won, @business-link
-rule won.suspect-link 0.43 max=0.5 prize
+rule won.suspect-link 0.44 max=0.5 prize
   all @won, @suspect-link
 rule won.call 0.35 max=0.35 prize
   all @won, @business-call
 rule won.reply 0.5 max=0.5 prize
   all @won, @open-reply
 
-rule congratulations.suspect-link 0.18 max=0.5 prize
+rule congratulations.suspect-link 0.21 max=0.5 prize
   all @congratulations, @suspect-link
-rule congratulations.call 0.06 max=0.35 prize
+rule congratulations.call 0.05 max=0.35 prize
   all @congratulations, @business-call
 
 rule gift.suspect-link 0 max=0.5 prize
@@ -25,7 +25,7 @@ rule claim.link 0 max=0.5 prize
   all @claim, @business-link
 rule claim.suspect-link 0 max=0.5 prize
   all @claim, @suspect-link
-rule claim.brand-link 0.03 prize
+rule claim.brand-link 0.07 prize
   all @claim, @open-link, @organisation
 rule claim.call 0 max=0.35 prize
   all @claim, @business-call
@@ -37,14 +37,14 @@ rule points-expiring.suspect-link 0 max=0.5 prize
 rule points-expiring.call 0.15 max=0.35 prize
   all @points-expiring, @business-call
 
-rule thanks-for-paying.link 0.32 max=0.5 prize
+rule thanks-for-paying.link 0.33 max=0.5 prize
   all @thanks-for-paying, @business-link
-rule thanks-for-paying.suspect-link 0.32 max=0.5 prize
+rule thanks-for-paying.suspect-link 0.33 max=0.5 prize
   all @thanks-for-paying, @suspect-link
 
 rule money-waiting.link 0 max=0.5 payment prize
   all @money-waiting, @business-link
-rule money-waiting.suspect-link 0.1 max=0.5 payment prize
+rule money-waiting.suspect-link 0.13 max=0.5 payment prize
   all @money-waiting, @suspect-link
 rule money-waiting.call 0 max=0.35 payment prize
   all @money-waiting, @business-call
@@ -78,9 +78,9 @@ rule job-offer.reply 0.5 max=0.5 easyMoney
 
 rule easy-pay.link 0 max=0.5 easyMoney
   all @easy-pay, @business-link
-rule easy-pay.suspect-link 0.2 max=0.5 easyMoney
+rule easy-pay.suspect-link 0.21 max=0.5 easyMoney
   all @easy-pay, @suspect-link
-rule easy-pay.call 0.09 max=0.35 easyMoney
+rule easy-pay.call 0.1 max=0.35 easyMoney
   all @easy-pay, @business-call
 rule easy-pay.reply 0.5 max=0.5 easyMoney
   all @easy-pay, @open-reply
@@ -96,7 +96,7 @@ rule investment.reply 0.5 max=0.5 easyMoney
 
 rule inheritance.link 0.15 prize
   all @inheritance, @business-link
-rule inheritance.call 0.39 prize
+rule inheritance.call 0.38 prize
   all @inheritance, @business-call
 rule inheritance.reply 0.64 prize
   all @inheritance, @open-reply
@@ -105,7 +105,7 @@ rule message-waiting.link 0.39 max=0.5 wording
   all @message-waiting, @business-link
 rule message-waiting.suspect-link 0.2 max=0.2 wording
   all @message-waiting, @suspect-link
-rule message-waiting.call 0 max=0.2 wording
+rule message-waiting.call 0.03 max=0.2 wording
   all @message-waiting, @business-call
 
 rule chat-app.suspect-link 0 max=0.2 wording

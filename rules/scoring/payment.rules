@@ -2,29 +2,29 @@
 
 rule owed.suspect-link 0 max=0.5 payment debt
   all @owed, @suspect-link
-rule owed.brand-link 0.1 payment debt
+rule owed.brand-link 0 payment debt
   all @owed, @open-link, @organisation
 rule owed.call 0 max=0.35 payment debt
   all @owed, @business-call
 rule owed.brand-call 0 payment debt
   all @owed, @callback, @organisation
 
-rule toll-owed.link 0.75 payment debt
+rule toll-owed.link 0.74 payment debt
   all @toll-owed, @business-link
-rule toll-owed.suspect-link 0.38 payment debt
+rule toll-owed.suspect-link 0.36 payment debt
   all @toll-owed, @suspect-link
 rule toll-owed.call 0.28 payment debt
   all @toll-owed, @business-call
 rule toll-owed.reply 0.17 payment debt
   all @toll-owed, @open-reply
 
-rule fine-owed.link 0.25 max=0.5 payment debt
+rule fine-owed.link 0.23 max=0.5 payment debt
   all @fine-owed, @business-link
 rule fine-owed.suspect-link 0.5 max=0.5 payment debt
   all @fine-owed, @suspect-link
 rule fine-owed.call 0.35 max=0.35 payment debt
   all @fine-owed, @business-call
-rule fine-owed.reply 0.47 max=0.5 payment debt
+rule fine-owed.reply 0.48 max=0.5 payment debt
   all @fine-owed, @open-reply
 
 rule penalty-threat.link 0.08 max=0.5 payment debt
@@ -38,14 +38,14 @@ rule cut-off.suspect-link 0.17 max=0.5 payment debt
   all @cut-off, @suspect-link
 rule cut-off.call 0 max=0.35 payment debt
   all @cut-off, @business-call
-rule cut-off.brand-call 0.54 payment debt
+rule cut-off.brand-call 0.55 payment debt
   all @cut-off, @callback, @organisation
 
 rule payment-failed.link 0 max=0.5 payment accountProblem
   all @payment-failed, @business-link
 rule payment-failed.suspect-link 0 max=0.5 payment accountProblem
   all @payment-failed, @suspect-link
-rule payment-failed.brand-link 0.23 payment accountProblem
+rule payment-failed.brand-link 0.24 payment accountProblem
   all @payment-failed, @open-link, @organisation
 rule payment-failed.call 0 max=0.35 payment accountProblem
   all @payment-failed, @business-call
@@ -56,9 +56,9 @@ rule update-card.link 0 max=0.5 payment asksDetails
   all @update-card, @business-link
 rule update-card.suspect-link 0 max=0.5 payment asksDetails
   all @update-card, @suspect-link
-rule update-card.brand-link 0.52 payment asksDetails
+rule update-card.brand-link 0.5 payment asksDetails
   all @update-card, @open-link, @organisation
-rule update-card.call 0.12 max=0.35 payment asksDetails
+rule update-card.call 0.2 max=0.35 payment asksDetails
   all @update-card, @business-call
 
 rule pay-demand.suspect-link 0 max=0.5 payment debt
@@ -72,12 +72,12 @@ rule auto-renewed.suspect-link 0 max=0.5 payment unknownCharge
   all @auto-renewed, @suspect-link
 rule auto-renewed.call 0.35 max=0.35 payment unknownCharge
   all @auto-renewed, @business-call
-rule auto-renewed.brand-call 0.46 payment unknownCharge
+rule auto-renewed.brand-call 0.45 payment unknownCharge
   all @auto-renewed, @callback, @organisation
 
-rule dear-item.suspect-link 0.15 max=0.5 payment wording
+rule dear-item.suspect-link 0.16 max=0.5 payment wording
   all @dear-item, @suspect-link
-rule dear-item.call 0.12 max=0.35 payment wording
+rule dear-item.call 0.14 max=0.35 payment wording
   all @dear-item, @business-call
 
 rule refund-line.suspect-link 0.2 max=0.2 payment wording
@@ -85,9 +85,9 @@ rule refund-line.suspect-link 0.2 max=0.2 payment wording
 rule refund-line.call 0.2 max=0.2 payment wording
   all @refund-line, @business-call
 
-rule warranty.link 0.15 payment debt
+rule warranty.link 0.16 payment debt
   all @warranty, @business-link
-rule warranty.call 0.42 payment debt
+rule warranty.call 0.43 payment debt
   all @warranty, @business-call
 
 rule money.suspect-link 0 max=0.2 payment wording

@@ -20,11 +20,11 @@ rule relative.new-phone-favour 0.58 min=0.4 newNumber
   all @asks-favour | @urgent, @phone-lost | @new-number, @open-plea
 rule relative.new-phone-chat 0.4 min=0.4 newNumber
   all @chat-app | <chat-link>, @phone-lost | @new-number, @open-plea
-rule relative.money 0.49 max=0.6 payment newNumber
+rule relative.money 0.51 max=0.6 payment newNumber
   all @asks-money, @open-plea
-rule relative.trouble-money 0.49 payment newNumber
+rule relative.trouble-money 0.48 payment newNumber
   all @in-trouble, @asks-money, @open-plea
-rule relative.secrecy 0.35 urgency
+rule relative.secrecy 0.34 urgency
   all @secrecy, @asks-money | @in-trouble, @open-plea
 rule stranger.new-phone-money 0.93 payment newNumber
   all @asks-money, @phone-lost | @new-number
@@ -33,7 +33,7 @@ rule stranger.gift-card-favour 0.72 payment debt
   all @odd-payment, @asks-favour | @in-trouble | @secrecy
   none @life-at-stake
 
-rule secret.lure 1 asksDetails
+rule secret.lure 0.6 max=0.6 asksDetails
   all @asks-secret, @posing-lure | @cancel-charge | @organisation
   none @life-at-stake
 rule job.easy-pay 0.43 easyMoney
@@ -44,7 +44,7 @@ rule offer.chat-app 0.74 easyMoney
 rule job.from-stranger 0.81 easyMoney
   all @job-offer, @easy-pay
   none @life-at-stake
-rule investment.sure-gain 0.78 easyMoney
+rule investment.sure-gain 0.77 easyMoney
   all @investment, @easy-pay | @dear-item | @money, @open-reply
 rule offer.advance-fee 0.59 payment debt
   all @advance-fee, @offer-lure | @won
@@ -53,7 +53,7 @@ rule inheritance.money 0.64 prize
   all @inheritance, @money, @open-reply
 rule debt.threat-by-reply 0.78 payment debt
   all @penalty-threat | @within-the-hour, @official-lure | @cut-off, @open-reply
-rule prize.email 0.49 prize
+rule prize.email 0.48 prize
   all @won | @inheritance, <email>
 rule prize.claim-by-reply 0.88 prize
   all @won, @claim | @money, @open-reply
@@ -65,7 +65,7 @@ rule relative.forget-old-number 0.46 newNumber
   all (delete | borra* | elimina*) ..3 (old | viejo | antiguo | anterior), @open-plea
 rule relative.secret 0 asksDetails
   all @asks-secret, @open-plea
-rule relative.trouble-secrecy 0.74 urgency
+rule relative.trouble-secrecy 0.73 urgency
   all @in-trouble, @asks-favour | @secrecy | @asks-money, @open-plea
-rule sure-secret.reply 0.78 min=0.4 asksDetails
+rule sure-secret.reply 0.82 min=0.4 asksDetails
   all @asks-secret, @sure-secret, @open-reply

@@ -7,20 +7,20 @@ rule email-sender.call 0.6 min=0.15 max=0.6 senderPattern oddSender
 rule email-sender.lure 0.6 min=0.15 max=0.6 senderPattern oddSender
   all <email-sender>, @strong-lure, @any-way | @open-reply
 
-rule foreign-sender.link 0.16 min=0.15 max=0.6 senderPattern oddSender
+rule foreign-sender.link 0.15 min=0.15 max=0.6 senderPattern oddSender
   all <foreign-sender>, @suspect-link
-rule foreign-sender.call 0.31 min=0.15 max=0.6 senderPattern oddSender
+rule foreign-sender.call 0.32 min=0.15 max=0.6 senderPattern oddSender
   all <foreign-sender>, @callback
 rule foreign-sender.lure 0.6 min=0.15 max=0.6 senderPattern oddSender
   all <foreign-sender>, @strong-lure, @any-way | @open-reply
 
 rule personal-sender.link 0.15 max=0.6 senderPattern oddSender
   all <personal-sender>, @suspect-link
-rule personal-sender.lure 0.05 max=0.6 senderPattern oddSender
+rule personal-sender.lure 0.08 max=0.6 senderPattern oddSender
   all <personal-sender>, @strong-lure, @any-way | @open-reply
-rule personal-sender.brand-link 0.58 max=0.6 senderPattern oddSender
+rule personal-sender.brand-link 0.6 max=0.6 senderPattern oddSender
   all <personal-sender>, @organisation, @suspect-link, @lure
 rule personal-sender.brand-call 0.6 max=0.6 senderPattern oddSender
   all <personal-sender>, @organisation, @callback, @lure | @charged
-rule personal-sender.lure-call 0.11 max=0.6 senderPattern oddSender
+rule personal-sender.lure-call 0.1 max=0.6 senderPattern oddSender
   all <personal-sender>, @strong-lure, @business-call

@@ -18,29 +18,29 @@ rule legal-word.suspect-link 0.2 max=0.2 wording
 rule legal-word.call 0 max=0.2 wording
   all @legal-word, @business-call
 
-rule identity-word.suspect-link 0.09 max=0.2 wording
+rule identity-word.suspect-link 0.08 max=0.2 wording
   all @identity-word, @suspect-link
 rule identity-word.call 0 max=0.2 wording
   all @identity-word, @business-call
 
-rule loss-word.suspect-link 0.05 max=0.2 wording
+rule loss-word.suspect-link 0.09 max=0.2 wording
   all @loss-word, @suspect-link
 rule loss-word.call 0 max=0.2 wording
   all @loss-word, @business-call
 
-rule windfall-word.suspect-link 0.08 max=0.2 wording
+rule windfall-word.suspect-link 0.07 max=0.2 wording
   all @windfall-word, @suspect-link
-rule windfall-word.call 0.16 max=0.2 wording
+rule windfall-word.call 0.19 max=0.2 wording
   all @windfall-word, @business-call
 
-rule withdrawal-word.suspect-link 0.06 max=0.2 wording
+rule withdrawal-word.suspect-link 0.14 max=0.2 wording
   all @withdrawal-word, @suspect-link
 rule withdrawal-word.call 0 max=0.2 wording
   all @withdrawal-word, @business-call
 
 rule far-place.suspect-link 0 max=0.2 wording
   all @far-place, @suspect-link
-rule far-place.call 0.15 max=0.2 wording
+rule far-place.call 0.16 max=0.2 wording
   all @far-place, @business-call
 
 rule gossip.suspect-link 0.2 max=0.2 wording

@@ -14,6 +14,7 @@ list business
   @arrest-threat | @asks-secret | @official-lure | @gift ..8 @dear-item | @won ..8 @dear-item
   @won ..8 (draw | giveaway | sorteo) | @bad-address | @cut-off ..8 @pay-demand | @message-waiting
   @pay-demand | @parcel-fee | @owed | @odd-payment | @advance-fee | @sure-secret | @cut-off ..8 @owed
+  @points-expiring | @shut ..6 @restore-access | @strange-activity ..8 @not-you
   <toll-free-phone> | <premium-phone> | <email-sender> | <foreign-sender> | <disguised-word>
 
 when business-link

@@ -12,7 +12,7 @@ const FEWEST_CAMPAIGNS = 6
 const FEWEST_WRITTEN_TEXTS = 10
 const SCAMS_PER_LEGITIMATE_TEXT = 3
 
-/** Their collectors stripped punctuation and word endings, so their form gives them away. */
+/** Read from screenshots and stripped of word endings, so their form gives them away. */
 const ALTERED_SOURCE = /^(spamhunter|spamdam)/
 /** No phrase is made of these alone. */
 const FUNCTION_WORDS = new Set(
@@ -22,6 +22,7 @@ const FUNCTION_WORDS = new Set(
     /\s+/
   )
 )
+const LINK_OR_PROPER_NOUN = /\S*\w[./]\w\S*|(?<=[\p{L},] )\p{Lu}\p{Ll}+/gu
 /** What links, masks and contractions leave behind. */
 const LEFTOVER = /\d|^(x+|https?|www|com|url|user|stop|ve|re|ll|nt|[b-np-xz])$/
 
@@ -31,7 +32,7 @@ export interface Phrase {
 }
 
 function phrasesIn(text: string, names: Set<string>): Set<string> {
-  const words = plainWords(text.replace(/\S*\w[./]\w\S*/g, " 0 "))
+  const words = plainWords(text.replace(LINK_OR_PROPER_NOUN, " 0 "))
   const runs = words
     .flatMap((_, at) => [words.slice(at, at + 1), words.slice(at, at + 2)])
     .filter((run) => !run.some((word) => LEFTOVER.test(word) || names.has(word)))
@@ -43,7 +44,7 @@ function phrasesIn(text: string, names: Set<string>): Set<string> {
 export function proposePhrases(rows: LabelledText[], names: string[]): Phrase[] {
   const nameWords = new Set(names.map((name) => plainWords(name).join("")))
   const uses = new Map<string, LabelledText[]>()
-  for (const row of rows) {
+  for (const row of rows.filter(({ source }) => !ALTERED_SOURCE.test(source))) {
     for (const words of phrasesIn(row.text, nameWords)) {
       if (!uses.has(words)) uses.set(words, [])
       uses.get(words)?.push(row)
@@ -58,10 +59,7 @@ export function proposePhrases(rows: LabelledText[], names: string[]): Phrase[] 
       const fewest = scams.some(({ split }) => split)
         ? FEWEST_CAMPAIGNS
         : FEWEST_WRITTEN_TEXTS
-      const isTelling =
-        campaigns >= Math.max(fewest, legitimate * SCAMS_PER_LEGITIMATE_TEXT) &&
-        scams.some(({ source }) => !ALTERED_SOURCE.test(source))
-      if (!isTelling) return []
+      if (campaigns < Math.max(fewest, legitimate * SCAMS_PER_LEGITIMATE_TEXT)) return []
       const spanish = scams.filter(({ lang }) => lang === "es").length
       return [{ words, lang: spanish * 2 > scams.length ? "es" : "en" }]
     })
