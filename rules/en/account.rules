@@ -90,6 +90,7 @@ list device-infected
   (windows | antivirus | firewall | protection) ..3 (expired | suspend* | disabled | license | licence)
   (icloud | cloud | photos) ..6 (full | deleted | erased | lost) | (lost | missing) (iphone | ipad) ..8 (located | location)
   computer ..5 (sending | leaking) | certified technician
+  (apps | messages | files) ..6 (phone | device) ..8 (risk | breach* | threat* | harmful)
 
 list bank-word
   bank | banking | credit union | fcu | debit card | credit card | atm card

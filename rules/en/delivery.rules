@@ -12,6 +12,7 @@ list parcel-stuck
   (return* | sent back) ..2 to ..1 (sender | depot | warehouse) | (problem | issue) ..3 @parcel
   (no one | nobody) ..2 (home | in | available | address)
   (arrived | held | waiting | returned) ..3 (warehouse | depot | (sorting | distribution | transit) (center | centre | facility)) ..8 (but | due | because | cannot | unable)
+  resolve the issue
 
 list bad-address
   (incomplete | incorrect | invalid | wrong | missing | unclear | insufficient | damaged | illegible | lack | correct) ..4 (address* | zip | zipcode | postcode | postal code | (house | street | door | apartment | unit) number | label)

@@ -6,6 +6,7 @@ list benefit-offer
   (unclaimed | unemployment | pending) ..1 (benefit* | funds | money | refund | property) | (senior | federal | free) grant*
   (flex | grocery | food | spending) ..1 (card | allowance) | subsidy
   cost of living | born before | (extra | additional) ..3 (benefits | social security) | giveback | back taxes ..8 (elimin* | forgiv* | program*)
+  (transfer | payment | money) from the government | emergency (refund | fund* | payment)
 
 list eligible
   eligible | entitled | qualify | qualified | qualifies | you are (due | owed) | youre (due | owed) | underpaid | overpaid | overcharged

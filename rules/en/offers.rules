@@ -6,6 +6,7 @@ list won
   (picked | selected | chosen) you (to | for | as) | powerball | mega millions | you (are | re) ..3 (selections | finalist*)
   (selected | chosen | picked) ..2 (receive | win) | (number | you) ..2 gained | await* collection
   you ..1 (win | wins) ..2 (<amount> | prize | iphone*)
+  (holiday | cruise | vacation) ..8 to claim | to claim ..4 (cruise | holiday | cash)
 
 list congratulations
   congrat* | good news | great news
@@ -56,6 +57,7 @@ list job-offer
   (rating | liking | like | reviewing | boost* | optimiz* | optimis*) ..2 (videos | products | hotels | apps | posts | movies) | (wrap | decal*) ..4 (car | vehicle)
   part timer* | (package | parcel) inspector | reship* | (review | rating | online | simple) (task | tasks) | (background | resume) ..3 recommended | recruitment | no interview
   (movie | product | hotel) raters | payment processor | personal assistant | (sticker | decal) on your car | (app | order | data) optimi* | without interview | receive funds ..4 account
+  extra income
 
 list easy-pay
   (<amount> | usd | gbp) ..2 (daily | weekly | (a | per | every | each) (day | week | task))

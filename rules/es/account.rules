@@ -3,6 +3,7 @@
 list account
   cuenta | cuentas | cta | tarjeta | tarjetas | (su | tu) acceso | usuario | banca | perfil | clave | claves | token | firma | billetera | monedero
   suscripcion | membresia | fondos | dispositivo | linea | contrasena | app | tdc | plastico
+  digipass | multipass | superclave | mipass | netkey | tarjetaclave
 
 list locked
   suspend* | suspension* | suspencion | desactiv* | inhabilit* | deshabilit* | restring* | restriccion* | limitad* | congel* | comprometid*
@@ -17,6 +18,7 @@ list account-locked
   no (puede | podra | podras | puedes) (utilizar | usar | acceder | operar)
   (problema | incidencia | error) (en | con) (su | tu) (cuenta | tarjeta | acceso)
   (cerramos | cerraremos | borraremos) su cuenta | cuenta sera borrada
+  (incidencia | problema) (en | con) (su | tu) (contrato | banca | usuario)
 
 list lock-threat
   (evit* | prevenir | impedir) ..4 (@locked | cancelacion | perdida | perder | interrupcion | baja)
@@ -69,6 +71,7 @@ list verify-details
   no ..2 (podido | pudimos | pudo | podemos) (verificar | validar | confirmar)
   verificar (aqui | ahora | en)
   (indique | indica | introduzca | registre | registra) (su | tu) tarjeta
+  confirmar (su | tu) (numero | telefono | movil)
 
 list restore-access
   reactiv* | desbloque* | (restablec* | restablez* | reestablec* | restaure | restaurar | rehabilitar) ..2 (@account | aqui | en) | restablecerl* | restablezcal* | (activarl* | activel* | actival* | habilitarl* | recuperarl*)
@@ -78,6 +81,7 @@ list restore-access
 
 list sign-in
   (inici* | iniciar) sesion | (acced* | ingres* | entr* | conect*) a ..1 (banca | cuenta | area)
+  inici* (su | tu) sesion
 
 list new-security
   (nuevo | nueva | nuevas | nuevos) ..2 (seguridad | normativa* | normas | regulacion | proteccion) | sistema de seguridad | psd2 | seguridad web

@@ -12,6 +12,7 @@ list parcel-stuck
   (devuelt* | devolucion | devolver*) al (remitente | origen) | (problema* | incidencia | error) ..4 @parcel | (estaba | estabas) ausente | no habia nadie
   no (te | le | lo) ..2 (localizado | encontrado | encontramos) ..3 (domicilio | casa) | @parcel ..8 (problema | incidencia | centro de (distribucion | importacion | clasificacion) | almacen | terminal) | (dinero | efectivo) (no declarado | sin declarar)
   centro de importacion
+  solucion* el problema
 
 list bad-address
   (direccion | domicilio | codigo postal | etiqueta) ..5 (incomplet* | incorrect* | invalid* | erron* | equivocad* | ilegible | no (es | coincide | valida) | insuficiente | danad*)
@@ -31,3 +32,4 @@ list parcel-notice
   (su | tu | sus | tus | un | el | 1 | <digits>) (paquete | paquetes | envio | encomienda)
   (su | tu) pedido ..3 (camino | entregar* | lleg* | enviado)
   (el | su | tu) pedido ..3 (salio | enviado | camino) | punto de recogida | recogida disponible
+  paquete para (usted | ti) | (su | tu) orden ..4 (camino | centro | entreg*)

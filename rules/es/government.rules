@@ -6,9 +6,11 @@ list benefit-offer
   (ayuda | apoyo | cheque) de @money
   tarjeta (flex | de (comida | alimentos))
   amnistia | residencia ..6 sin (entrevista | salir | ir) | mayores de <digits> ..8 @money | programa ..4 (gobierno | alivio)
+  (gobierno | estado) (destina | entrega | regala | otorga | deposita) | retiro ..3 afp | ife
 
 list eligible
   elegible | (califica | calificas | califico) (para | a) | calificad* | (tiene | tienes) derecho | (le | te) corresponde* | beneficiari* | a su favor | a tu favor | cobr* de mas
+  tienen ..1 derecho
 
 list arrest-threat
   arresto | arrestad* | detencion | deportacion | deportad* | carcel | prision | aprehension | orden de (captura | expulsion) | desacato

@@ -6,6 +6,7 @@ list won
   (te | le) ha tocado | (le | te) (premia | premian | premiamos) | favorecid* | resultados del sorteo | (nombre | numero) ..5 sorteo
   obtuviste ..3 lugar | (lugar | puesto) en ..1 sorteo | ganaron
   <start> ..1 gano | premia (tu | su) | ud gano
+  (su | tu) (numero | codigo postal | nombre | ticket | recibo) ..4 (elegid* | seleccionad* | sorteado) | (puesto | lugar | posicion) ..4 (concurso | rifa) | eres (el | la | uno de los) ..1 (elegid* | ganador*)
 
 list congratulations
   felicidades | felicitaciones | enhorabuena | felicita* | buenas noticias
@@ -16,6 +17,7 @@ list gift
 list claim
   reclame* | reclama | reclamal* | reclamar* | canje* | redim* | cobrarl* | cobrel* | cobral* | (recoja | recoge | cobre | cobra | reciba | recibir | cobrar | obtenga | solicite) (su | tu | el) | recibirl* | confirmal* | confirmel*
   sin reclamar | no (has | ha) recogido
+  no (ha | has) reclamado | no reclamad*
 
 list points-expiring
   (puntos | millas) ..9 (venc* | expir* | caduc* | perder* | pierden) | (venc* | expir* | caduc*) ..3 puntos
@@ -34,6 +36,7 @@ list money-waiting
   (le | te) (debe | devuelve) ..3 @money | @money (a | por | sin) cobrar | retroactivo
   (recibido | recibir | confirmar) ..1 reembolso | (pago | cobr*) ..3 dos veces
   se cobro doble | fondos no reclamados
+  (cuentas | saldo | dinero | fondos) (por | sin) (cobrar | retirar) | (anuncio | articulo | producto) ..8 ha sido (pagado | comprado | vendido) | (transferencia | abono | deposito) ..3 (a su favor | a tu favor)
 
 list loan-offer
   (prestamo* | credito) ..6 (aprobad* | preaprobad* | autorizad* | listo | concedid*) | (aprobad* | preaprobad* | autoriza) ..4 (@money | prestamo*)
@@ -54,6 +57,7 @@ list job-offer
   (dar | dando) ..1 (like | likes | me gusta) | (calific* | valor* | resen* | viendo | ver) ..1 (videos | productos | hoteles)
   contratad* ..5 desde casa | (empacar | reenviar paquetes) | por cada (video | like | me gusta | resena | tarea) | sin entrevista | primera tarea
   asistente personal | (reempa* | reenvi*) ..1 paquetes | recibir depositos en su cuenta | por cada ..2 que (califique | vea) | trabajo en linea
+  oferta de (empleo | trabajo) | (ganando | gana | gane | ganar) dinero ..6 (casa | telefono | movil | celular | libre | consulta)
 
 list easy-pay
   @money ..2 (diario* | semanal* | (al | por | la | cada) (dia | semana | tarea))

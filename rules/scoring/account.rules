@@ -1,6 +1,6 @@
 # Fake bank, card, account and tech-support alerts: each lure, with each way to act on it.
 
-rule account-locked.link 0.17 max=0.5 bank accountProblem
+rule account-locked.link 0.18 max=0.5 bank accountProblem
   all @account-locked, @business-link
 rule account-locked.suspect-link 0 max=0.5 bank accountProblem
   all @account-locked, @suspect-link
@@ -11,13 +11,13 @@ rule account-locked.call 0 max=0.35 bank accountProblem
 rule account-locked.brand-call 0.45 bank accountProblem
   all @account-locked, @callback, @organisation
 
-rule lock-threat.link 0.22 max=0.5 bank accountProblem
+rule lock-threat.link 0.21 max=0.5 bank accountProblem
   all @lock-threat, @business-link
-rule lock-threat.suspect-link 0.31 max=0.5 bank accountProblem
+rule lock-threat.suspect-link 0.3 max=0.5 bank accountProblem
   all @lock-threat, @suspect-link
 rule lock-threat.call 0.35 max=0.35 bank accountProblem
   all @lock-threat, @business-call
-rule lock-threat.brand-call 0.39 bank accountProblem
+rule lock-threat.brand-call 0.38 bank accountProblem
   all @lock-threat, @callback, @organisation
 
 rule strange-activity.link 0.5 max=0.5 bank accountProblem
@@ -33,7 +33,7 @@ rule strange-activity.brand-call 0.38 bank accountProblem
 
 rule new-device.link 0 max=0.5 bank accountProblem
   all @new-device, @business-link
-rule new-device.suspect-link 0.22 max=0.5 bank accountProblem
+rule new-device.suspect-link 0.23 max=0.5 bank accountProblem
   all @new-device, @suspect-link
 rule new-device.call 0 max=0.35 bank accountProblem
   all @new-device, @business-call
@@ -69,9 +69,9 @@ rule charged.brand-call 0 bank unknownCharge
 
 rule verify-details.link 0 max=0.5 bank asksDetails
   all @verify-details, @business-link
-rule verify-details.suspect-link 0.41 max=0.5 bank asksDetails
+rule verify-details.suspect-link 0.4 max=0.5 bank asksDetails
   all @verify-details, @suspect-link
-rule verify-details.brand-link 0.2 bank asksDetails
+rule verify-details.brand-link 0.21 bank asksDetails
   all @verify-details, @open-link, @organisation
 rule verify-details.call 0.1 max=0.35 bank asksDetails
   all @verify-details, @business-call
@@ -80,7 +80,7 @@ rule verify-details.brand-call 0 bank asksDetails
 
 rule restore-access.link 0.05 max=0.5 bank asksDetails
   all @restore-access, @business-link
-rule restore-access.suspect-link 0.09 max=0.5 bank asksDetails
+rule restore-access.suspect-link 0.1 max=0.5 bank asksDetails
   all @restore-access, @suspect-link
 rule restore-access.call 0.05 max=0.35 bank asksDetails
   all @restore-access, @business-call
@@ -90,24 +90,24 @@ rule for-security.suspect-link 0.2 max=0.2 bank wording
 rule for-security.brand-call 0.16 bank wording
   all @for-security, @callback, @organisation
 
-rule asks-sign-in.link 0.3 max=0.5 bank asksDetails
+rule asks-sign-in.link 0.29 max=0.5 bank asksDetails
   all @asks-sign-in, @business-link
-rule asks-sign-in.suspect-link 0.03 max=0.5 bank asksDetails
+rule asks-sign-in.suspect-link 0 max=0.5 bank asksDetails
   all @asks-sign-in, @suspect-link
 
 rule sign-in.suspect-link 0 max=0.5 asksDetails
   all @sign-in, @suspect-link
 
-rule new-security.link 0.5 max=0.5 bank accountProblem
+rule new-security.link 0.49 max=0.5 bank accountProblem
   all @new-security, @business-link
 rule new-security.suspect-link 0.21 max=0.5 bank accountProblem
   all @new-security, @suspect-link
-rule new-security.call 0.33 max=0.35 bank accountProblem
+rule new-security.call 0.32 max=0.35 bank accountProblem
   all @new-security, @business-call
 
-rule device-infected.link 0.41 max=0.5 accountProblem
+rule device-infected.link 0.46 max=0.5 accountProblem
   all @device-infected, @business-link
-rule device-infected.suspect-link 0.46 max=0.5 accountProblem
+rule device-infected.suspect-link 0.5 max=0.5 accountProblem
   all @device-infected, @suspect-link
 rule device-infected.call 0.35 max=0.35 accountProblem
   all @device-infected, @business-call

@@ -21,9 +21,9 @@ rule delivery-lure.brand-call 0 delivery deliveryProblem
   all @delivery-lure, @callback, @organisation
 rule official-lure.call 0.07 payment authority
   all @official-lure, @business-call
-rule official-lure.brand-call 0.38 payment authority
+rule official-lure.brand-call 0.39 payment authority
   all @official-lure, @callback, @organisation
-rule offer-lure.call 0 prize
+rule offer-lure.call 0.04 prize
   all @offer-lure, @business-call
 rule offer-lure.brand-call 0.15 prize
   all @offer-lure, @callback, @organisation
@@ -61,13 +61,13 @@ rule callback.premium-with-lure 0.15 min=0.15 callbackNumberPattern callback
   all <premium-phone>, @callback, @lure
 rule callback.mobile-with-lure 0 callbackNumberPattern callback
   all <mobile-phone>, @business-call, @strong-lure | @charged | @cancel-charge | @cut-off
-rule callback.foreign-with-offer 0.41 callbackNumberPattern callback
+rule callback.foreign-with-offer 0.42 callbackNumberPattern callback
   all <foreign-phone>, @business-call, @offer-lure | @won | @easy-pay | @account-lure
 rule callback.local-for-brand 0.04 callbackNumberPattern callback
   all <local-phone> | <mobile-phone>, @callback, @bank-brand | @shop-brand | @official-brand, @strong-lure | @cancel-charge | @charged
 rule callback.local-to-undo 0 callbackNumberPattern callback
   all <local-phone>, @callback, @not-you | @cancel-charge
-rule callback.mobile-to-undo 0.42 min=0.3 callbackNumberPattern callback
+rule callback.mobile-to-undo 0.41 min=0.3 callbackNumberPattern callback
   all <mobile-phone>, @callback, @not-you | @account-lure | @cancel-charge, @charged | @account | @bank-brand | @withdrawal-word | @money
 rule callback.mobile-for-bank 0.78 callbackNumberPattern callback
   all <mobile-phone>, @business-call, @bank-brand | @withdrawal-word | @identity-word
@@ -89,7 +89,7 @@ rule prize-worth-money.call 0.71 prize
   all @won, @money | @dear-item | @claim, @callback
 rule offer-with-fee.call 0.36 payment debt
   all @advance-fee, @offer-lure | @official-lure | @won | @delivery-lure, @callback
-rule cut-off-today.call 0.55 min=0.4 payment debt
+rule cut-off-today.call 0.54 min=0.4 payment debt
   all @cut-off, @within-the-hour, @pay-demand | @owed, @callback
 rule officer-threatens.call 0.65 payment authority
   all @arrest-threat, @official-title | @fee-word | @pay-demand | @money, @callback
@@ -99,5 +99,5 @@ rule pay-or-else.call 0.51 payment debt
   all @arrest-threat | @penalty-threat, @owed | @pay-demand | @fine-owed | @toll-owed, @callback
 rule locked-and-restore.call 0.46 bank accountProblem
   all @account-locked, @restore-access | @verify-details | @hurry, @callback
-rule prize-to-claim.call 0.56 prize
+rule prize-to-claim.call 0.62 prize
   all @won | @gift | @money-waiting | @benefit-offer, @claim, @callback

@@ -11,11 +11,11 @@ rule link.odd 0 urlDomain oddLink
   all @odd-link
 
 # Posing as an organisation
-rule link.name-in-host 0.48 min=0.4 urlDomain imitatedName
+rule link.name-in-host 0.47 min=0.4 urlDomain imitatedName
   all <name-in-host>, @open-link
 rule link.name-in-host.with-lure 0.22 min=0.2 urlDomain imitatedName
   all <name-in-host>, @suspect-link, @lure
-rule link.weak-name-in-host 0.59 urlDomain imitatedName
+rule link.weak-name-in-host 0.55 urlDomain imitatedName
   all <weak-name-in-host>, @open-link
 rule link.weak-name-in-host.with-lure 0 urlDomain imitatedName
   all <weak-name-in-host>, @suspect-link, @lure
@@ -35,7 +35,7 @@ rule link.user-info 0.6 min=0.6 urlDomain imitatedName
   all <user-info>, @open-link
 rule link.user-info.with-lure 0.26 urlDomain imitatedName
   all <user-info>, @suspect-link, @lure
-rule link.name-in-path 0.82 urlDomain imitatedName
+rule link.name-in-path 0.83 urlDomain imitatedName
   all <name-in-path>, @open-link
 rule link.name-in-path.with-lure 0.39 urlDomain imitatedName
   all <name-in-path>, @suspect-link, @lure
@@ -43,19 +43,19 @@ rule link.name-in-path.with-lure 0.39 urlDomain imitatedName
 # Hiding who is behind it
 rule link.shortener 0 urlDomain hiddenLink
   all <shortener>, @open-link
-rule link.shortener.with-lure 0.35 urlDomain hiddenLink
+rule link.shortener.with-lure 0.36 urlDomain hiddenLink
   all <shortener>, @suspect-link, @lure
 rule link.shared-host 0.07 urlDomain hiddenLink
   all <shared-host>, @open-link
-rule link.shared-host.with-lure 0.74 min=0.2 urlDomain hiddenLink
+rule link.shared-host.with-lure 0.73 min=0.2 urlDomain hiddenLink
   all <shared-host>, @suspect-link, @lure
 rule link.chat-link 0 urlDomain hiddenLink
   all <chat-link>, @open-link
-rule link.chat-link.with-lure 0.13 urlDomain hiddenLink
+rule link.chat-link.with-lure 0.12 urlDomain hiddenLink
   all <chat-link>, @suspect-link, @lure
-rule link.ip-address 0.56 min=0.5 urlDomain hiddenLink
+rule link.ip-address 0.5 min=0.5 urlDomain hiddenLink
   all <ip-address>, @open-link
-rule link.ip-address.with-lure 0.15 urlDomain hiddenLink
+rule link.ip-address.with-lure 0.18 urlDomain hiddenLink
   all <ip-address>, @suspect-link, @lure
 
 # Hiding from filters
@@ -65,11 +65,11 @@ rule link.disguised-host.with-lure 0.2 min=0.2 urlDomain disguise
   all <disguised-host>, @suspect-link, @lure
 
 # Made up, or bought to be thrown away
-rule link.risky-ending 0.66 min=0.35 urlDomain oddLink
+rule link.risky-ending 0.67 min=0.35 urlDomain oddLink
   all <risky-ending>, @open-link
 rule link.risky-ending.with-lure 0.25 min=0.25 urlDomain oddLink
   all <risky-ending>, @suspect-link, @lure
-rule link.bait-in-domain 0.23 urlDomain oddLink
+rule link.bait-in-domain 0.24 urlDomain oddLink
   all <bait-in-domain>, @open-link
 rule link.bait-in-domain.with-lure 0.1 min=0.1 urlDomain oddLink
   all <bait-in-domain>, @suspect-link, @lure
@@ -77,13 +77,13 @@ rule link.baits-in-host 0.48 urlDomain oddLink
   all <baits-in-host>, @open-link
 rule link.baits-in-host.with-lure 0.22 urlDomain oddLink
   all <baits-in-host>, @suspect-link, @lure
-rule link.hyphens-in-host 0.51 urlDomain oddLink
+rule link.hyphens-in-host 0.52 urlDomain oddLink
   all <hyphens-in-host>, @open-link
 rule link.hyphens-in-host.with-lure 0.23 urlDomain oddLink
   all <hyphens-in-host>, @suspect-link, @lure
-rule link.file-path 0.72 urlDomain oddLink
+rule link.file-path 0.73 urlDomain oddLink
   all <file-path>, @open-link
-rule link.file-path.with-lure 0.19 urlDomain oddLink
+rule link.file-path.with-lure 0.2 urlDomain oddLink
   all <file-path>, @suspect-link, @lure
 rule link.bare-query 1 urlDomain oddLink
   all <bare-query>, @open-link
@@ -95,7 +95,7 @@ rule link.cheap-ending.with-lure 0.1 min=0.1 urlDomain unknownLink
   all <cheap-ending>, @suspect-link, @lure
 rule link.rare-ending.with-lure 0 urlDomain unknownLink
   all <rare-ending>, @suspect-link, @lure
-rule link.dot-com.with-lure 0.19 urlDomain unknownLink
+rule link.dot-com.with-lure 0.18 urlDomain unknownLink
   all <dot-com>, @suspect-link, @lure
 rule link.no-www.with-lure 0 urlDomain unknownLink
   all <no-www>, @suspect-link, @lure
@@ -103,9 +103,9 @@ rule link.bait-in-subdomain.with-lure 0 urlDomain unknownLink
   all <bait-in-subdomain>, @suspect-link, @lure
 rule link.bait-in-path.with-lure 0 urlDomain unknownLink
   all <bait-in-path>, @suspect-link, @lure
-rule link.digits-in-domain.with-lure 0.16 urlDomain unknownLink
+rule link.digits-in-domain.with-lure 0.24 urlDomain unknownLink
   all <digits-in-domain>, @suspect-link, @lure
-rule link.hyphen-in-domain.with-lure 0.18 urlDomain unknownLink
+rule link.hyphen-in-domain.with-lure 0.16 urlDomain unknownLink
   all <hyphen-in-domain>, @suspect-link, @lure
 rule link.short-domain.with-lure 0 urlDomain unknownLink
   all <short-domain>, @suspect-link, @lure
@@ -123,20 +123,20 @@ rule link.unrelated-domain.with-lure 0 urlDomain unknownLink
   all <unrelated-domain>, @suspect-link, @lure
 
 # Traits that say more together
-rule link.cheap-with-hyphen 0.29 urlDomain oddLink
+rule link.cheap-with-hyphen 0.28 urlDomain oddLink
   all <hyphen-in-domain>, <cheap-ending> | <risky-ending> | <rare-ending>, @suspect-link
-rule link.hyphen-in-business 0.29 urlDomain unknownLink
+rule link.hyphen-in-business 0.31 urlDomain unknownLink
   all <hyphen-in-domain>, @suspect-link
-rule link.digits-and-unrelated 0.37 urlDomain oddLink
+rule link.digits-and-unrelated 0.31 urlDomain oddLink
   all <digits-in-domain>, <unrelated-domain>, @open-link, @business
 rule link.tiny-path-and-unrelated 0.19 urlDomain oddLink
   all <tiny-path>, <unrelated-domain>, @open-link, @business
-rule link.shared-host-in-business 0.6 urlDomain hiddenLink
+rule link.shared-host-in-business 0.61 urlDomain hiddenLink
   all <shared-host>, <subdomain> | <hyphen-in-domain> | <bait-in-domain>, @open-link, @business
 rule link.throwaway-with-code 0.52 urlDomain oddLink
   all <lone-code-path>, <unrelated-domain>, <no-www>, @open-link
   none <short-domain>, <subdomain>
-rule link.random-domain 0.52 min=0.2 urlDomain oddLink
+rule link.random-domain 0.5 min=0.2 urlDomain oddLink
   all <random-domain>, <unrelated-domain>, @open-link
 rule link.cheap-and-unrelated 0.22 urlDomain oddLink
   all <cheap-ending>, <unrelated-domain>, @open-link, @lure
@@ -154,19 +154,19 @@ rule bank-brand.odd-link 0 urlDomain bank foreignLink
   all @bank-brand, @odd-link
 rule shop-brand.link 0.1 urlDomain foreignLink
   all @shop-brand, @suspect-link, @lure
-rule shop-brand.odd-link 0.12 urlDomain foreignLink
+rule shop-brand.odd-link 0.13 urlDomain foreignLink
   all @shop-brand, @odd-link
-rule courier-brand.link 0.3 urlDomain delivery foreignLink
+rule courier-brand.link 0.31 urlDomain delivery foreignLink
   all @courier-brand, @suspect-link, @lure
 rule courier-brand.odd-link 0.3 urlDomain delivery foreignLink
   all @courier-brand, @odd-link
-rule official-brand.link 0.61 urlDomain payment foreignLink
+rule official-brand.link 0.6 urlDomain payment foreignLink
   all @official-brand, @suspect-link, @lure
-rule official-brand.odd-link 0.54 urlDomain payment foreignLink
+rule official-brand.odd-link 0.55 urlDomain payment foreignLink
   all @official-brand, @odd-link
 rule service-brand.link 0 urlDomain payment foreignLink
   all @service-brand, @suspect-link, @lure
-rule service-brand.odd-link 0.32 urlDomain payment foreignLink
+rule service-brand.odd-link 0.33 urlDomain payment foreignLink
   all @service-brand, @odd-link
 
 # Families of lures share weight, so that a rare wording is not left too light
@@ -174,7 +174,7 @@ rule strong-lure.link 0 wording
   all @strong-lure, @business-link
 rule strong-lure.suspect-link 0 wording
   all @strong-lure, @suspect-link
-rule strong-lure.odd-link 0.39 wording
+rule strong-lure.odd-link 0.4 wording
   all @strong-lure, @odd-link
 rule account-lure.link 0 bank accountProblem
   all @account-lure, @business-link
@@ -184,25 +184,25 @@ rule account-lure.odd-link 0.48 bank accountProblem
   all @account-lure, @odd-link
 rule delivery-lure.link 0 delivery deliveryProblem
   all @delivery-lure, @business-link
-rule delivery-lure.suspect-link 0.06 delivery deliveryProblem
+rule delivery-lure.suspect-link 0.07 delivery deliveryProblem
   all @delivery-lure, @suspect-link
 rule delivery-lure.odd-link 0 delivery deliveryProblem
   all @delivery-lure, @odd-link
 rule official-lure.link 0 payment authority
   all @official-lure, @business-link
-rule official-lure.suspect-link 0.1 payment authority
+rule official-lure.suspect-link 0.15 payment authority
   all @official-lure, @suspect-link
-rule official-lure.odd-link 0.16 payment authority
+rule official-lure.odd-link 0.19 payment authority
   all @official-lure, @odd-link
 rule offer-lure.link 0 prize
   all @offer-lure, @business-link
-rule offer-lure.suspect-link 0.07 prize
+rule offer-lure.suspect-link 0.08 prize
   all @offer-lure, @suspect-link
-rule offer-lure.odd-link 0.23 prize
+rule offer-lure.odd-link 0.22 prize
   all @offer-lure, @odd-link
 rule bank-brand.suspect-link 0.25 min=0.25 urlDomain bank foreignLink
   all @bank-brand, @suspect-link
-rule bank-charge.link 0.41 bank unknownCharge
+rule bank-charge.link 0.42 bank unknownCharge
   all @charged | @withdrawal-word, @bank-brand, @suspect-link
 rule courier-brand.unrelated-link 0.62 urlDomain delivery foreignLink
   all @courier-brand, <unrelated-domain>, @open-link
@@ -218,7 +218,7 @@ rule parcel-from-nowhere.link 0.05 delivery deliveryProblem
   none <short-domain>, <subdomain>
 rule parcel-problem-from-nowhere.link 0 delivery deliveryProblem
   all @delivery-lure, <unrelated-domain>, @open-link
-rule refund-to-claim.link 0.69 payment prize
+rule refund-to-claim.link 0.73 payment prize
   all @money-waiting | @benefit-offer, @claim | @eligible | @sign-in | @verify-details | @official-brand, @open-link
 rule bank-sign-in.link 0 bank asksDetails
   all @account-lure | @not-you, @bank-word | @bank-brand, @open-link
@@ -229,7 +229,7 @@ rule prize-with-code.link 0 prize
   all @gift | @won | @money-waiting, <unrelated-domain>, <code-path> | <tiny-path>, @open-link
 rule strong-lure.unrelated-link 0 wording
   all @strong-lure, <unrelated-domain>, @suspect-link
-rule strong-lure.shortener 0.05 wording
+rule strong-lure.shortener 0.04 wording
   all @strong-lure, <shortener>, @suspect-link
 rule strong-lure.brand-link 0.26 wording
   all @strong-lure, @organisation, @suspect-link

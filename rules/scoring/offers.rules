@@ -11,7 +11,7 @@ rule won.reply 0.5 max=0.5 prize
 
 rule congratulations.suspect-link 0.21 max=0.5 prize
   all @congratulations, @suspect-link
-rule congratulations.call 0.05 max=0.35 prize
+rule congratulations.call 0 max=0.35 prize
   all @congratulations, @business-call
 
 rule gift.suspect-link 0 max=0.5 prize
@@ -44,7 +44,7 @@ rule thanks-for-paying.suspect-link 0.33 max=0.5 prize
 
 rule money-waiting.link 0 max=0.5 payment prize
   all @money-waiting, @business-link
-rule money-waiting.suspect-link 0.13 max=0.5 payment prize
+rule money-waiting.suspect-link 0.15 max=0.5 payment prize
   all @money-waiting, @suspect-link
 rule money-waiting.call 0 max=0.35 payment prize
   all @money-waiting, @business-call
@@ -53,9 +53,9 @@ rule money-waiting.reply 0.5 max=0.5 payment prize
 
 rule loan-offer.link 0 max=0.5 payment prize
   all @loan-offer, @business-link
-rule loan-offer.suspect-link 0.12 max=0.5 payment prize
+rule loan-offer.suspect-link 0.11 max=0.5 payment prize
   all @loan-offer, @suspect-link
-rule loan-offer.call 0.07 max=0.35 payment prize
+rule loan-offer.call 0.06 max=0.35 payment prize
   all @loan-offer, @business-call
 rule loan-offer.reply 0.5 max=0.5 payment prize
   all @loan-offer, @open-reply
@@ -67,9 +67,9 @@ rule advance-fee.call 0.35 max=0.35 payment debt
 rule advance-fee.reply 0.5 max=0.5 payment debt
   all @advance-fee, @open-reply
 
-rule job-offer.link 0.39 max=0.5 easyMoney
+rule job-offer.link 0.44 max=0.5 easyMoney
   all @job-offer, @business-link
-rule job-offer.suspect-link 0.39 max=0.5 easyMoney
+rule job-offer.suspect-link 0.44 max=0.5 easyMoney
   all @job-offer, @suspect-link
 rule job-offer.call 0.35 max=0.35 easyMoney
   all @job-offer, @business-call
@@ -78,7 +78,7 @@ rule job-offer.reply 0.5 max=0.5 easyMoney
 
 rule easy-pay.link 0 max=0.5 easyMoney
   all @easy-pay, @business-link
-rule easy-pay.suspect-link 0.21 max=0.5 easyMoney
+rule easy-pay.suspect-link 0.22 max=0.5 easyMoney
   all @easy-pay, @suspect-link
 rule easy-pay.call 0.1 max=0.35 easyMoney
   all @easy-pay, @business-call

@@ -9,16 +9,16 @@ rule owed.call 0 max=0.35 payment debt
 rule owed.brand-call 0 payment debt
   all @owed, @callback, @organisation
 
-rule toll-owed.link 0.74 payment debt
+rule toll-owed.link 0.73 payment debt
   all @toll-owed, @business-link
-rule toll-owed.suspect-link 0.36 payment debt
+rule toll-owed.suspect-link 0.35 payment debt
   all @toll-owed, @suspect-link
 rule toll-owed.call 0.28 payment debt
   all @toll-owed, @business-call
 rule toll-owed.reply 0.17 payment debt
   all @toll-owed, @open-reply
 
-rule fine-owed.link 0.23 max=0.5 payment debt
+rule fine-owed.link 0.22 max=0.5 payment debt
   all @fine-owed, @business-link
 rule fine-owed.suspect-link 0.5 max=0.5 payment debt
   all @fine-owed, @suspect-link
@@ -34,7 +34,7 @@ rule penalty-threat.suspect-link 0.27 max=0.5 payment debt
 rule penalty-threat.call 0.35 max=0.35 payment debt
   all @penalty-threat, @business-call
 
-rule cut-off.suspect-link 0.17 max=0.5 payment debt
+rule cut-off.suspect-link 0.18 max=0.5 payment debt
   all @cut-off, @suspect-link
 rule cut-off.call 0 max=0.35 payment debt
   all @cut-off, @business-call
@@ -75,9 +75,9 @@ rule auto-renewed.call 0.35 max=0.35 payment unknownCharge
 rule auto-renewed.brand-call 0.45 payment unknownCharge
   all @auto-renewed, @callback, @organisation
 
-rule dear-item.suspect-link 0.16 max=0.5 payment wording
+rule dear-item.suspect-link 0.15 max=0.5 payment wording
   all @dear-item, @suspect-link
-rule dear-item.call 0.14 max=0.35 payment wording
+rule dear-item.call 0.13 max=0.35 payment wording
   all @dear-item, @business-call
 
 rule refund-line.suspect-link 0.2 max=0.2 payment wording

@@ -38,7 +38,7 @@ rule asks-secret.call 0.83 asksDetails
 rule asks-secret.reply 0.86 asksDetails
   all @asks-secret, @open-reply
 
-rule odd-payment.link 0.31 payment debt
+rule odd-payment.link 0.32 payment debt
   all @odd-payment, @business-link
 rule odd-payment.call 1 payment debt
   all @odd-payment, @business-call

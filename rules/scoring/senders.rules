@@ -14,9 +14,9 @@ rule foreign-sender.call 0.32 min=0.15 max=0.6 senderPattern oddSender
 rule foreign-sender.lure 0.6 min=0.15 max=0.6 senderPattern oddSender
   all <foreign-sender>, @strong-lure, @any-way | @open-reply
 
-rule personal-sender.link 0.15 max=0.6 senderPattern oddSender
+rule personal-sender.link 0.14 max=0.6 senderPattern oddSender
   all <personal-sender>, @suspect-link
-rule personal-sender.lure 0.08 max=0.6 senderPattern oddSender
+rule personal-sender.lure 0.09 max=0.6 senderPattern oddSender
   all <personal-sender>, @strong-lure, @any-way | @open-reply
 rule personal-sender.brand-link 0.6 max=0.6 senderPattern oddSender
   all <personal-sender>, @organisation, @suspect-link, @lure

@@ -28,12 +28,12 @@ rule loss-word.suspect-link 0.09 max=0.2 wording
 rule loss-word.call 0 max=0.2 wording
   all @loss-word, @business-call
 
-rule windfall-word.suspect-link 0.07 max=0.2 wording
+rule windfall-word.suspect-link 0.05 max=0.2 wording
   all @windfall-word, @suspect-link
-rule windfall-word.call 0.19 max=0.2 wording
+rule windfall-word.call 0.16 max=0.2 wording
   all @windfall-word, @business-call
 
-rule withdrawal-word.suspect-link 0.14 max=0.2 wording
+rule withdrawal-word.suspect-link 0.1 max=0.2 wording
   all @withdrawal-word, @suspect-link
 rule withdrawal-word.call 0 max=0.2 wording
   all @withdrawal-word, @business-call
