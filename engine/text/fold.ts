@@ -51,12 +51,12 @@ const PLAIN = charMap(
   UNREMARKABLE + UNREMARKABLE
 )
 
-export function foldText(tables: Tables, source: string): void {
+export function foldText(tables: Tables, text: string): void {
   const { foldPages, foldCells } = tables
   const output = chars
   const anchors: number[] = []
   const plain = PLAIN
-  let text = source.length > MAX_TEXT_LENGTH ? source.slice(0, MAX_TEXT_LENGTH) : source
+  let end = Math.min(text.length, MAX_TEXT_LENGTH)
   let length = 0
   let pending = 0
   let seen = 0
@@ -64,7 +64,7 @@ export function foldText(tables: Tables, source: string): void {
   let shift = 0
   marks.fill(0, 0, folded.length + PADDING)
 
-  for (let at = 0; at < text.length; at++) {
+  for (let at = 0; at < end; at++) {
     if (at - length !== shift) {
       shifts.fill(shift, shiftedFrom, length)
       shift = at - length
@@ -72,16 +72,16 @@ export function foldText(tables: Tables, source: string): void {
     }
     let code = text.charCodeAt(at)
     if (pending === 0) {
-      // Past the end, `code` is NaN.
       for (
         let char;
         code < 128 && (char = plain[code]) !== 0;
-        code = text.charCodeAt(++at)
+        code = text.charCodeAt(at)
       ) {
         if (char !== code) marks[length] = Mark.Capital
         output[length++] = char
+        if (++at === end) break
       }
-      if (at === text.length) break
+      if (at === end) break
     }
 
     if (code >= 0xd800 && (code = text.codePointAt(at) as number) > 0xffff) at++
@@ -105,8 +105,7 @@ export function foldText(tables: Tables, source: string): void {
       marks[length] = pending
       output[length++] = second
       // A ligature grows, so the buffers fill before the text ends.
-      const room = at + 1 + MAX_TEXT_LENGTH - length
-      if (room < text.length) text = text.slice(0, room)
+      end = Math.min(end, at + 1 + MAX_TEXT_LENGTH - length)
     } else if (char === Char.Colon) anchors.push(length - 1)
     else if (char === Char.Dot) {
       // "name .com" and "name. com" hide a link from filters, but not from readers.
@@ -133,7 +132,7 @@ export function foldText(tables: Tables, source: string): void {
   }
 
   shifts.fill(shift, shiftedFrom, length)
-  shifts[length] = text.length - length
+  shifts[length] = end - length
   for (let at = length; at < length + PADDING; at++) output[at] = Char.End
   folded.source = text
   folded.length = length
