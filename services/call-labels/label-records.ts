@@ -1,5 +1,5 @@
 import { z } from "zod"
-import { inTransaction, readRow, writeRow } from "../database/rows"
+import { inTransaction, readRow, runStatement, writeRow } from "../database/rows"
 import { numberBatches } from "./number-batches"
 
 export const readLabelList = () =>
@@ -17,11 +17,9 @@ export const deleteLabels = () =>
 export async function writeLabels(version: number, numbers: Uint8Array) {
   await deleteLabels()
   for (const batch of numberBatches(numbers)) {
-    await inTransaction((database) =>
-      database.runAsync(
-        "INSERT INTO reported_numbers SELECT value FROM json_each(?)",
-        batch
-      )
+    await runStatement(
+      "INSERT INTO reported_numbers SELECT value FROM json_each(?)",
+      batch
     )
   }
   const updatedAt = new Date().toISOString()

@@ -1,7 +1,6 @@
 import { z } from "zod"
 import type { FilterConfirmation } from "../../types/filter-confirmation"
-import { withDatabase } from "./connection"
-import { readRow, writeRow } from "./rows"
+import { readRow, runStatement, writeRow } from "./rows"
 
 const confirmationRow = z.object({
   confirmedAt: z.iso.datetime(),
@@ -16,5 +15,5 @@ export function readConfirmation(): Promise<FilterConfirmation | null> {
 export function writeConfirmation(confirmation: FilterConfirmation | null) {
   return confirmation
     ? writeRow("filter_confirmation", { id: 1, ...confirmation })
-    : withDatabase((database) => database.execAsync("DELETE FROM filter_confirmation"))
+    : runStatement("DELETE FROM filter_confirmation")
 }

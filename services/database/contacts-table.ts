@@ -1,8 +1,7 @@
 import { randomUUID } from "expo-crypto"
 import { z } from "zod"
 import type { ContactFields, TrustedContact } from "../../types/contact"
-import { withDatabase } from "./connection"
-import { readRows } from "./rows"
+import { readRows, runStatement } from "./rows"
 
 const contactRow = z.object({ id: z.string(), name: z.string(), phone: z.string() })
 
@@ -16,18 +15,16 @@ export async function writeContact(
   { name, phone }: ContactFields,
   id: string = randomUUID()
 ): Promise<TrustedContact> {
-  await withDatabase((database) =>
-    database.runAsync(
-      `INSERT INTO trusted_contacts (id, name, phone) VALUES (?, ?, ?)
-       ON CONFLICT (id) DO UPDATE SET name = excluded.name, phone = excluded.phone`,
-      [id, name, phone]
-    )
+  await runStatement(
+    `INSERT INTO trusted_contacts (id, name, phone) VALUES (?, ?, ?)
+     ON CONFLICT (id) DO UPDATE SET name = excluded.name, phone = excluded.phone`,
+    id,
+    name,
+    phone
   )
   return { id, name, phone }
 }
 
 export async function deleteContact(id: string) {
-  await withDatabase((database) =>
-    database.runAsync("DELETE FROM trusted_contacts WHERE id = ?", [id])
-  )
+  await runStatement("DELETE FROM trusted_contacts WHERE id = ?", id)
 }

@@ -19,6 +19,11 @@ export async function readRow<Row>(
   return (await readRows(...query))[0] ?? null
 }
 
+/** One statement is whole by itself, and needs no transaction. */
+export function runStatement(statement: string, ...parameters: Value[]) {
+  return withDatabase((database) => database.runAsync(statement, parameters))
+}
+
 /** Stores `row`, whose keys are the table's columns, in place of any with its key. */
 export function putRow(
   database: SQLiteDatabase,

@@ -1,6 +1,7 @@
 import { z } from "zod"
 import { APP_LANGUAGES, REGIONS, type Settings } from "../../types/settings"
 import { withDatabase } from "./connection"
+import { putRow, runStatement } from "./rows"
 
 const flag = z.literal([0, 1]).transform(Boolean)
 const settingsRow = z.object({
@@ -17,10 +18,7 @@ export function readSettings(defaults: Settings): Promise<Settings> {
   return withDatabase(async (database) => {
     const stored = await database.getFirstAsync("SELECT * FROM settings")
     if (stored) return settingsRow.parse(stored)
-    await database.runAsync(
-      `INSERT INTO settings (id, ${COLUMNS.join()}) VALUES (1, ?, ?, ?, ?, ?)`,
-      COLUMNS.map((column) => defaults[column])
-    )
+    await putRow(database, "settings", { id: 1, ...defaults })
     return defaults
   })
 }
@@ -28,11 +26,9 @@ export function readSettings(defaults: Settings): Promise<Settings> {
 /** Touches only the given fields, so that it cannot overwrite what was never read. */
 export async function writeSettings(changes: Partial<Settings>) {
   const columns = COLUMNS.filter((column) => changes[column] !== undefined)
-  const result = await withDatabase((database) =>
-    database.runAsync(
-      `UPDATE settings SET ${columns.map((column) => `${column} = ?`).join()}`,
-      columns.map((column) => changes[column] ?? null)
-    )
+  const result = await runStatement(
+    `UPDATE settings SET ${columns.map((column) => `${column} = ?`).join()}`,
+    ...columns.map((column) => changes[column] ?? null)
   )
   if (result.changes === 0) throw new Error("The settings have not been read yet")
 }

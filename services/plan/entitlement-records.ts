@@ -8,7 +8,7 @@ import {
 } from "../../contract"
 import type { Tier } from "../../engine"
 import type { Entitlement } from "../../types/plan"
-import { inTransaction, putRow, readRow, readRows } from "../database/rows"
+import { inTransaction, putRow, readRow, readRows, runStatement } from "../database/rows"
 import { readFamilyCode, writeFamilyCode } from "../secrets"
 
 const entitlementRow = z.object({
@@ -36,9 +36,7 @@ export const readMembers = () =>
   readRows(familyMemberSchema, "SELECT * FROM family_members ORDER BY joinedAt, rowid")
 
 export const deleteMember = (deviceId: string) =>
-  inTransaction((database) =>
-    database.runAsync("DELETE FROM family_members WHERE deviceId = ?", deviceId)
-  )
+  runStatement("DELETE FROM family_members WHERE deviceId = ?", deviceId)
 
 export async function writeStatus({ members, familyCode, ...plan }: EntitlementStatus) {
   await writeFamilyCode(familyCode)

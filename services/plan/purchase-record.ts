@@ -2,7 +2,7 @@ import { isBefore } from "date-fns/isBefore"
 import { z } from "zod"
 import { receiptSchema, type Receipt } from "../../contract"
 import { receiptText } from "../billing/receipt-text"
-import { inTransaction, putRow, readRow } from "../database/rows"
+import { inTransaction, putRow, readRow, runStatement } from "../database/rows"
 
 const purchaseRow = z.object({ receipt: receiptText, delivered: z.coerce.boolean() })
 
@@ -31,9 +31,4 @@ export const hasUnsentPurchase = async () => (await readPurchase())?.delivered =
 
 /** Leaves alone a newer receipt that was kept while this one was on its way. */
 export const markDelivered = (receipt: Receipt) =>
-  inTransaction((database) =>
-    database.runAsync(
-      "UPDATE purchase SET delivered = 1 WHERE receipt = ?",
-      asText(receipt)
-    )
-  )
+  runStatement("UPDATE purchase SET delivered = 1 WHERE receipt = ?", asText(receipt))

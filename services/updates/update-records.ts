@@ -1,7 +1,7 @@
 import { z } from "zod"
 import { tierSchema } from "../../contract"
 import type { Tier } from "../../engine"
-import { inTransaction, putRow, readRow, writeRow } from "../database/rows"
+import { inTransaction, putRow, readRow, runStatement, writeRow } from "../database/rows"
 import type { RuleCheck } from "./update-policy"
 
 const ruleSetSchema = z.object({
@@ -21,9 +21,7 @@ export const readRuleSet = (tier: Tier) =>
 export const writeRuleSet = (ruleSet: RuleSet) => writeRow("rule_sets", ruleSet)
 
 export const deleteRuleSet = (tier: Tier) =>
-  inTransaction((database) =>
-    database.runAsync("DELETE FROM rule_sets WHERE tier = ?", tier)
-  )
+  runStatement("DELETE FROM rule_sets WHERE tier = ?", tier)
 
 type Outcome = "succeeded" | "needs-app-update"
 
