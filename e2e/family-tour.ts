@@ -2,7 +2,7 @@ import exampleAlert from "../server/examples/alert.json"
 import { FAMILY_WORDS, joinByApi, shownCode } from "./family-steps"
 import type { Phone, PhoneOptions } from "./harness/phone"
 import type { World } from "./harness/world"
-import { row, WORDS } from "./tour"
+import { row, visitor, WORDS } from "./tour"
 
 /** Goes through every screen of plans, family, alerts and call labels, stopping at each. */
 export async function familyTour(
@@ -26,18 +26,9 @@ export async function familyTour(
     return phone
   }
 
-  async function visit(
-    control: string | RegExp,
-    landmark: string | RegExp,
-    screen: string
-  ) {
-    await phone.tap(control)
-    await phone.sees(landmark)
-    await stop(screen, phone)
-  }
-
   await server.publish({ tier: "family", numbers: ["+12025550143", "+12025550178"] })
   let phone = await start()
+  const visit = visitor(() => phone, stop)
   await visit(tabs.family, words.pitch.title, "family-free")
   await visit(words.pitch.action, words.plans.yearly.buy, "plans")
   await phone.tap(words.simulate.pending)

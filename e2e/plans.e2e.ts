@@ -68,14 +68,18 @@ flow(
   }
 )
 
+async function buyWhileServerIsAway(phone) {
+  await openPlans(phone)
+  await phone.page.route("**/entitlement/*", (route) => route.abort())
+  await phone.tap("Buy yearly plan")
+  await phone.sees(/^Your purchase is saved/)
+}
+
 flow(
   "a purchase that the server missed is sent on reconnecting",
   async ({ readyPhone }) => {
     const phone = await readyPhone()
-    await openPlans(phone)
-    await phone.page.route("**/entitlement/*", (route) => route.abort())
-    await phone.tap("Buy yearly plan")
-    await phone.sees(/^Your purchase is saved/)
+    await buyWhileServerIsAway(phone)
     await phone.context.setOffline(true)
     await phone.tap("Restore purchases")
     await phone.sees(OFFLINE)
@@ -90,10 +94,7 @@ flow(
   "a purchase that the server missed is not offered again after a reload",
   async ({ readyPhone }) => {
     const phone = await readyPhone()
-    await openPlans(phone)
-    await phone.page.route("**/entitlement/*", (route) => route.abort())
-    await phone.tap("Buy yearly plan")
-    await phone.sees(/^Your purchase is saved/)
+    await buyWhileServerIsAway(phone)
 
     for (const path of ["/plans", "/family"]) {
       await phone.open(path)

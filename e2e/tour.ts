@@ -13,6 +13,19 @@ export const SCAM_TEXT = {
 /** A row's name starts with its label, and goes on with its hint. */
 export const row = (label: string) => new RegExp(`^${label}`)
 
+/** Makes a tour's step: tap a control, wait for a landmark, and stop at that screen. */
+export function visitor(
+  currentPhone: () => Phone,
+  stop: (screen: string, phone: Phone) => Promise<void>
+) {
+  return async (control: string | RegExp, landmark: string | RegExp, screen: string) => {
+    const phone = currentPhone()
+    await phone.tap(control)
+    await phone.sees(landmark)
+    await stop(screen, phone)
+  }
+}
+
 /** Goes through every screen of the free app from a first launch, stopping at each. */
 export async function tour(
   phone: Phone,
@@ -21,16 +34,7 @@ export async function tour(
 ) {
   const words = WORDS[language]
   const { back, next } = words.common
-
-  async function visit(
-    control: string | RegExp,
-    landmark: string | RegExp,
-    screen: string
-  ) {
-    await phone.tap(control)
-    await phone.sees(landmark)
-    await stop(screen)
-  }
+  const visit = visitor(() => phone, stop)
 
   await phone.open()
   await stop("welcome")
